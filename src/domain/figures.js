@@ -1,7 +1,7 @@
 // A document's lines and sums as they are shown, to its owner or to the client.
 // The client's view never reveals a markup that is included in the prices.
 import {divideHalfUp, toFixedText, toScaled} from './decimal';
-import {priceLine, QTY_DECIMALS} from './totals';
+import {labourShareOf, priceLine, QTY_DECIMALS} from './totals';
 
 const UNIT_PRICE_DECIMALS = 4;
 const PRINTABLE_DIGITS = 15;
@@ -94,3 +94,19 @@ export const depositRow = (document, {t, format}) =>
         amount: format.money(document.depositMinor, document),
       }
     : null;
+
+/** The sentence that states labour's part of the total, or null if not wanted. */
+export const labourShareLine = (document, {taxName, t, format}) => {
+  if (!document.showLabourShare) {
+    return null;
+  }
+  const {totalMinor, taxMinor} = labourShareOf(document);
+  const amount = format.money(totalMinor, document);
+  return taxMinor > 0
+    ? t('sums.labourShareWithTax', {
+        amount,
+        tax: format.money(taxMinor, document),
+        name: taxName,
+      })
+    : t('sums.labourShare', {amount});
+};

@@ -11,7 +11,7 @@ export const PAPERS = ['a4', 'letter'];
 
 const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 // Codes that phones report for languages that the tables list under another.
-const RENAMED_LANGUAGES = {in: 'id', iw: 'he', nb: 'no', tl: 'fil'};
+const RENAMED_LANGUAGES = {nb: 'no', tl: 'fil'};
 const TAG = /^([a-z]{2,3})(?:-[a-z]{4})?(?:-([a-z]{2}))?(?![a-z])/;
 
 const isCountry = code => CURRENCY_CODES.includes(countryCurrencies[code]);
@@ -45,14 +45,17 @@ const homeRegion = (language, country) =>
  * lies there: many Android phones say en-US wherever they are.
  */
 export const detectRegion = ({languageTags, country, timeZone}) => {
-  const tag = splitLocale(languageTags[0] ?? 'en');
+  const [first = 'en'] = languageTags;
+  const tag = splitLocale(first);
+  const zoneCountry = zoneCountries[timeZone];
   const found = [
     country?.toUpperCase(),
     tag.country,
+    // Latin American Spanish names no country, but it does rule out Spain.
+    ...(/[-_]419/.test(first) ? [zoneCountry, 'MX'] : []),
     likelyCountries[tag.language],
     'US',
   ].find(isCountry);
-  const zoneCountry = zoneCountries[timeZone];
   return {
     language: LANGUAGES.includes(tag.language) ? tag.language : 'en',
     ...regionFor(tag.language, found),
