@@ -16,8 +16,7 @@ export const createDatabase = ({sql, clock}) => {
   const enqueue = createQueue();
   let session = null;
 
-  const queued = (errorCode, job) =>
-    enqueue(job).catch(failAs(errorCode));
+  const queued = (errorCode, job) => enqueue(job).catch(failAs(errorCode));
 
   const replaceSession = async next => {
     const old = session;

@@ -1,6 +1,7 @@
 // What a backup holds. docs/data-and-backup.md describes the format.
 import * as v from 'valibot';
 import {daysBetween} from './dates';
+import {NEXT_NUMBER} from './numberFields';
 import {formatNumber} from './numbering';
 import * as schemas from './schemas';
 import {STATUSES, TYPES} from './status';
@@ -66,7 +67,10 @@ export const isListedWith = (document, {quoteId, invoiceId}) =>
 
 const paymentsAgree = document => {
   const {status, payments, totalMinor} = document;
-  const received = payments.reduce((sum, {amountMinor}) => sum + amountMinor, 0);
+  const received = payments.reduce(
+    (sum, {amountMinor}) => sum + amountMinor,
+    0,
+  );
   const covered = payments.length > 0 && received === totalMinor;
   const fitsStatus = {paid: covered, unpaid: !covered, signed: true};
   return (
@@ -123,7 +127,7 @@ export const manifestSchema = v.object({
   imageCount: is.count,
   settings: schemas.settingsSchema,
   series: listOf({type, prefix: is.prefix, restartsYearly: is.flag}),
-  seriesStarts: listOf({type, year, seq: schemas.seriesSchema.entries.nextSeq}),
+  seriesStarts: listOf({type, year, seq: is.number(NEXT_NUMBER)}),
 });
 
 /** The names of the images that a page of records refers to. */

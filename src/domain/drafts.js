@@ -67,21 +67,23 @@ export const lineFromPreset = (preset, currencyCode, settings) => ({
     preset.currencyCode === currencyCode ? preset.unitPriceMinor : null,
 });
 
-export const endsTooEarly = dates => dates.dueOrValidDate < dates.issueDate;
+const found = conflicts =>
+  Object.fromEntries(Object.entries(conflicts).filter(([, code]) => code));
+
+export const dateConflicts = ({issueDate, dueOrValidDate}) =>
+  found({dueOrValidDate: dueOrValidDate < issueDate && 'endsTooEarly'});
+
+export const isTooLarge = ({subtotalMinor, markupMinor, totalMinor}) =>
+  Math.max(totalMinor, subtotalMinor + markupMinor) > MAX_MINOR;
 
 /** Error codes by field, for content whose fields are each valid alone. */
 export const conflictsIn = (content, totals) => {
   const exceeds = (portion, taken) => portion?.amountMinor > taken;
-  const conflicts = {
-    dueOrValidDate: endsTooEarly(content) && 'endsTooEarly',
+  return found({
+    ...dateConflicts(content),
     discount:
       exceeds(content.discount, totals.discountMinor) && 'discountTooLarge',
     deposit: exceeds(content.deposit, totals.depositMinor) && 'depositTooLarge',
-    lines:
-      Math.max(totals.totalMinor, totals.subtotalMinor + totals.markupMinor) >
-        MAX_MINOR && 'totalTooLarge',
-  };
-  return Object.fromEntries(
-    Object.entries(conflicts).filter(([, code]) => code),
-  );
+    lines: isTooLarge(totals) && 'totalTooLarge',
+  });
 };

@@ -31,7 +31,10 @@ export const lineFigures = (line, document, audience) => {
   const decimals = document.currencyDecimals;
   if (markupMinor > 0 && hidesMarkup(document, audience)) {
     const amountMinor = baseMinor + markupMinor;
-    return {amountMinor, unitPrice: unitPriceOf(amountMinor, line.qty, decimals)};
+    return {
+      amountMinor,
+      unitPrice: unitPriceOf(amountMinor, line.qty, decimals),
+    };
   }
   return {
     amountMinor: baseMinor,

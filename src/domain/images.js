@@ -6,6 +6,9 @@ const SIGNATURES = {
   webp: /^UklGR.{6}XRUJQ/,
 };
 
+/** Enough for 300 dpi in the PDF's slot. */
+export const LOGO_PIXELS = {maxWidth: 600, maxHeight: 240};
+
 export const imageType = base64 =>
   Object.keys(SIGNATURES).find(type => SIGNATURES[type].test(base64)) ?? null;
 

@@ -8,6 +8,3 @@ export const MAX_ADDRESS_LINES = 8;
 export const MAX_LINK = 300;
 export const MAX_PREFIX = 20;
 export const MAX_NEXT_NUMBER = 999_999_999;
-
-export const mayAddQuote = ({isPro, quoteCount}) =>
-  isPro || quoteCount < FREE_QUOTES;

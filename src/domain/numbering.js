@@ -1,10 +1,19 @@
-import {fold} from './text';
+import {cleanLine, fold} from './text';
 
-export const YEAR_TOKEN = '{year}';
+const YEAR_TOKEN = '{year}';
 
-export const hasYear = prefix => prefix.toLowerCase().includes(YEAR_TOKEN);
+/** A space after a word is kept: "Quote 0001" is a fair way to number. */
+export const cleanPrefix = typed => {
+  const stem = cleanLine(typed).replace(/\{\s*year\s*\}/gi, YEAR_TOKEN);
+  return /[\p{L}}]\s+$/u.test(typed) ? `${stem} ` : stem;
+};
 
-const fillYear = (prefix, year) => prefix.replace(/\{year\}/gi, year);
+export const hasYear = prefix => prefix.includes(YEAR_TOKEN);
+
+export const withYear = (prefix, wanted) =>
+  wanted ? `${prefix}${YEAR_TOKEN}-` : prefix.replace(/\{year\}[-/. ]?/g, '');
+
+const fillYear = (prefix, year) => prefix.split(YEAR_TOKEN).join(year);
 
 export const formatNumber = ({prefix, year, seq}) =>
   fillYear(prefix, year) + String(seq).padStart(4, '0');

@@ -64,17 +64,19 @@ export const settingsSchema = v.object({
   csvStyle: v.optional(v.picklist(CSV_STYLES), 'comma'),
 });
 
+export const PROFILE_FIELDS = [...Object.keys(partySchema.entries), 'logoName'];
+
 export const settingsPart = keys => v.pick(settingsSchema, keys);
 
-export const seriesSchema = v.object({
-  prefix: is.prefix,
-  restartsYearly: is.flag,
-  nextSeq: is.number(fields.NEXT_NUMBER),
-});
+const nextSeq = is.number(fields.NEXT_NUMBER);
 
 export const numberingSchema = v.object({
-  quote: seriesSchema,
-  invoice: seriesSchema,
+  quotePrefix: is.prefix,
+  quoteRestartsYearly: is.flag,
+  quoteNextSeq: nextSeq,
+  invoicePrefix: is.prefix,
+  invoiceRestartsYearly: is.flag,
+  invoiceNextSeq: nextSeq,
 });
 
 const item = {
@@ -172,4 +174,6 @@ export const accept = (schema, input, code = 'invalidValue') => {
 
 /** The entries of `record` that `schema` names, unchecked. */
 export const fieldsOf = (schema, record) =>
-  Object.fromEntries(Object.keys(schema.entries).map(key => [key, record[key]]));
+  Object.fromEntries(
+    Object.keys(schema.entries).map(key => [key, record[key]]),
+  );

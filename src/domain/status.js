@@ -1,13 +1,19 @@
 import {ensure} from './errors';
 
 export const TYPES = ['quote', 'invoice'];
-export const STATUSES_OF = {
+const STATUSES_OF = {
   quote: ['draft', 'sent', 'signed', 'declined'],
   invoice: ['draft', 'unpaid', 'paid'],
 };
 export const STATUSES = [...new Set(Object.values(STATUSES_OF).flat())];
 /** What a document is called once its end date has passed. */
 export const LATE_LABELS = {sent: 'expired', unpaid: 'overdue'};
+
+/** Every status and late label that a type can have, or that any can. */
+export const labelsOf = type =>
+  (STATUSES_OF[type] ?? STATUSES)
+    .flatMap(status => [status, LATE_LABELS[status]])
+    .filter(Boolean);
 
 export const balanceOf = document =>
   document.totalMinor - document.receivedMinor;

@@ -1,10 +1,10 @@
-// Schemas for single values. Each message is the key of its text in `invalid`.
+// Schemas for single values. Each message is the key of its text in `errors`.
 import {electronicFormatIBAN, isValidIBAN} from 'ibantools';
 import * as v from 'valibot';
 import {isDay, isMoment} from './dates';
 import * as limits from './limits';
 import {fitsField} from './numberFields';
-import {YEAR_TOKEN} from './numbering';
+import {cleanPrefix, withYear} from './numbering';
 import {cleanBlock, cleanLine, linesOf} from './text';
 
 const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
@@ -28,7 +28,9 @@ export const flag = v.boolean();
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const minor = v.pipe(count, v.maxValue(limits.MAX_MINOR));
 export const id = matching(new RegExp(`^${UUID}$`));
-export const imageName = matching(new RegExp(`^${UUID}\\.(png|jpeg|gif|webp)$`));
+export const imageName = matching(
+  new RegExp(`^${UUID}\\.(png|jpeg|gif|webp)$`),
+);
 export const day = v.pipe(v.string('required'), v.check(isDay));
 export const moment = v.pipe(v.string(), v.check(isMoment));
 export const currencyCode = matching(/^[A-Z]{3}$/);
@@ -84,13 +86,7 @@ export const colour = optional(
   'colour',
 );
 
-// A space at the end is kept: "Quote 0001" is a fair way to number.
-const cleanPrefix = typed => {
-  const stem = cleanLine(typed).replace(/\{\s*year\s*\}/gi, YEAR_TOKEN);
-  return /[\p{L}}]\s+$/u.test(typed) ? `${stem} ` : stem;
-};
-
 export const prefix = v.pipe(
   text(cleanPrefix, limits.MAX_PREFIX),
-  v.check(value => !/[{}]/.test(value.split(YEAR_TOKEN).join('')), 'yearToken'),
+  v.check(value => !/[{}]/.test(withYear(value, false)), 'yearToken'),
 );

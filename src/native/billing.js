@@ -84,7 +84,10 @@ export const createBilling = () => {
           request: {apple: {sku: PRODUCT_ID}, google: {skus: [PRODUCT_ID]}},
         })
         // iOS emits no event for a transaction that it has reported before.
-        .then(result => [result].flat().filter(isOurs).forEach(resolve), reject);
+        .then(
+          result => [result].flat().filter(isOurs).forEach(resolve),
+          reject,
+        );
     }).finally(() => {
       buying = null;
     });

@@ -18,7 +18,9 @@ export const makeFolderFor = async path => {
 };
 
 const ifThere = (action, otherwise) => async path =>
-  (await fs.exists(absolutePath(path))) ? action(absolutePath(path)) : otherwise;
+  (await fs.exists(absolutePath(path)))
+    ? action(absolutePath(path))
+    : otherwise;
 
 export const files = {
   read: (path, range) =>

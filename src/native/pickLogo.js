@@ -1,15 +1,14 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 import {ensure} from '~domain/errors';
-import {imageType} from '~domain/images';
+import {imageType, LOGO_PIXELS} from '~domain/images';
 
-/** The chosen image as base64, shrunk to print at 300 dpi, or null if none is. */
+/** The chosen image as base64, shrunk, or null if none is. */
 export const pickLogo = async () => {
   const {didCancel, errorCode, assets} = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: 1,
     includeBase64: true,
-    maxWidth: 600,
-    maxHeight: 240,
+    ...LOGO_PIXELS,
     // Together these make iOS convert HEIC, which the printers cannot draw.
     quality: 0.8,
     assetRepresentationMode: 'compatible',

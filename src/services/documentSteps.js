@@ -1,7 +1,7 @@
 // Steps that several jobs take inside their transaction.
 import {conflictsIn} from '~domain/drafts';
 import {ensure} from '~domain/errors';
-import {mayAddQuote} from '~domain/limits';
+import {FREE_QUOTES} from '~domain/limits';
 import {fieldsOf, letterheadSchema, partySchema} from '~domain/schemas';
 import {ensureCan, ensureComplete} from '~domain/status';
 import {calculateTotals} from '~domain/totals';
@@ -20,10 +20,15 @@ export const withTotals = content => {
   return {...content, ...totals};
 };
 
+export const ensureRoomForQuote = async ({sums}) => {
+  const {isPro, quoteCount} = await sums.counts();
+  ensure(isPro || quoteCount < FREE_QUOTES, 'quoteLimit');
+};
+
 /** Checks the free limit, takes a number, and writes a draft unless told otherwise. */
 export const addDocument = async (repositories, content, now) => {
   if (content.type === 'quote') {
-    ensure(mayAddQuote(await repositories.sums.counts()), 'quoteLimit');
+    await ensureRoomForQuote(repositories);
   }
   const document = {
     status: 'draft',

@@ -1,9 +1,9 @@
-import {dayOf} from '~domain/dates';
+import {dayOf, momentOf} from '~domain/dates';
 import {copyContent, startingDates} from '~domain/drafts';
 import {ensure} from '~domain/errors';
 import {newId} from '~domain/ids';
 import {accept, draftSchema} from '~domain/schemas';
-import {ensureCan} from '~domain/status';
+import {can, ensureCan} from '~domain/status';
 import {addDocument, requireDocument, withTotals} from './documentSteps';
 
 const findClient = async (clients, {id, name}) => {
@@ -67,4 +67,27 @@ export const duplicateDocument = ({database, device}, {id, declineOriginal}) =>
     );
     const copy = copyContent(original, {...dates, serviceDate: null});
     return addDocument(repositories, {...copy, client: original.client}, now);
+  });
+
+/**
+ * What the editor starts from: `{work}` that was kept unsaved, or the stored
+ * `{draft}`. Work on a document that has since been locked becomes a new one.
+ */
+export const openDraft = ({database, device}, id) =>
+  database.housekeep(async repositories => {
+    const {documents, unsavedWork} = repositories;
+    const work = await unsavedWork.find(id);
+    if (!work) {
+      const draft = await requireDocument(repositories, id);
+      ensureCan(draft, 'edit');
+      return {draft};
+    }
+    const draft = await documents.find(id);
+    if (!draft || can(draft, 'edit')) {
+      return {draft, work};
+    }
+    const moved = {...work, fields: {...work.fields, id: newId()}};
+    await unsavedWork.discard(id);
+    await unsavedWork.keep(moved, momentOf(device.clock.now()));
+    return {work: moved};
   });

@@ -27,8 +27,7 @@ const sweep = async ({database, device}) => {
   }
 };
 
-export const sweepImages = app =>
-  app.fileQueue(() => sweep(app)).catch(ignore);
+export const sweepImages = app => app.fileQueue(() => sweep(app)).catch(ignore);
 
 /** Writes the image, then calls `commit` with the name to store. */
 export const withNewImage = (app, base64, commit) =>

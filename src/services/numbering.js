@@ -22,18 +22,27 @@ export const takeNumber = async (repositories, {type, issueDate}, now) => {
   return {number, seq, serial: await repositories.numbers.issue(entry)};
 };
 
-export const readNumbering = async (repositories, year) => ({
-  quote: await upcomingNumber(repositories, 'quote', year),
-  invoice: await upcomingNumber(repositories, 'invoice', year),
-});
+/** Both series as the settings page edits them, with their next numbers. */
+export const readNumbering = async (repositories, year) => {
+  const numbering = {};
+  for (const type of TYPES) {
+    const series = await upcomingNumber(repositories, type, year);
+    numbering[`${type}Prefix`] = series.prefix;
+    numbering[`${type}RestartsYearly`] = series.restartsYearly;
+    numbering[`${type}NextSeq`] = series.nextSeq;
+    numbering[`${type}Number`] = series.number;
+  }
+  return numbering;
+};
 
-const saveSeries = async ({series, numbers}, type, wanted, year) => {
-  const {prefix, nextSeq: seq} = wanted;
-  const restartsYearly = wanted.restartsYearly && hasYear(prefix);
+const saveSeries = async ({series, numbers}, type, numbering, year) => {
+  const prefix = numbering[`${type}Prefix`];
+  const restartsYearly = numbering[`${type}RestartsYearly`] && hasYear(prefix);
+  const field = `${type}NextSeq`;
+  const seq = numbering[field];
   await series.save([{type, prefix, restartsYearly}]);
   await series.saveStarts([{type, year: restartsYearly ? year : 0, seq}]);
 
-  const field = `${type}.nextSeq`;
   const {highestSeq} = await series.inYear(type, year);
   ensure(seq > highestSeq, 'nextNumberTooLow', {field, highest: highestSeq});
   const number = formatNumber({prefix, year, seq});
@@ -45,11 +54,11 @@ export const saveNumbering = ({database}, input) =>
     const numbering = accept(numberingSchema, input);
     const year = yearOf(now);
     ensure(
-      !samePrefix(numbering.quote.prefix, numbering.invoice.prefix, year),
+      !samePrefix(numbering.quotePrefix, numbering.invoicePrefix, year),
       'prefixesMatch',
-      {field: 'invoice.prefix'},
+      {field: 'invoicePrefix'},
     );
     for (const type of TYPES) {
-      await saveSeries(repositories, type, numbering[type], year);
+      await saveSeries(repositories, type, numbering, year);
     }
   });

@@ -12,17 +12,16 @@ const askStore = question =>
  */
 const record = async ({database, device}, question) => {
   const {status, productId = null, finish} = await askStore(question);
-  if (status === 'owned' || status === 'none') {
-    await database.housekeep(({entitlement}) =>
-      entitlement.save({
-        isPro: status === 'owned',
-        productId,
-        lastVerifiedAt: momentOf(device.clock.now()),
-      }),
-    );
-    finish?.().catch(ignore);
+  if (status !== 'owned' && status !== 'none') {
+    return {status};
   }
-  return status;
+  const isPro = status === 'owned';
+  const lastVerifiedAt = momentOf(device.clock.now());
+  await database.housekeep(({entitlement}) =>
+    entitlement.save({isPro, productId, lastVerifiedAt}),
+  );
+  finish?.().catch(ignore);
+  return {status, isPro};
 };
 
 export const loadPrice = ({device}) => askStore(device.billing.loadProduct());

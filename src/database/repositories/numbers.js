@@ -23,7 +23,12 @@ export default connection => ({
 
   add: inserter(connection, 'numbers', ['serial', ...COLUMNS]),
 
-  addMissing: inserter(connection, 'numbers', COLUMNS, 'ON CONFLICT DO NOTHING'),
+  addMissing: inserter(
+    connection,
+    'numbers',
+    COLUMNS,
+    'ON CONFLICT DO NOTHING',
+  ),
 
   markDeleted: (serial, now) =>
     connection.run(

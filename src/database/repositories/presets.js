@@ -18,7 +18,11 @@ export default connection => {
 
     page: ({search = '', after, limit}) => {
       const [where, ...params] = allOf([
-        after && ['(searchKey, id) > (?, ?)', fold(after.description), after.id],
+        after && [
+          '(searchKey, id) > (?, ?)',
+          fold(after.description),
+          after.id,
+        ],
         containsAll('searchKey', searchWords(search)),
       ]);
       return connection.all(

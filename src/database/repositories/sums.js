@@ -9,7 +9,10 @@ const sum = (column, condition) =>
 
 const group = condition => `json_object(
   'totalMinor', ${sum('totalMinor', `${condition} AND currencyCode = ?1`)},
-  'receivedMinor', ${sum('receivedMinor', `${condition} AND currencyCode = ?1`)},
+  'receivedMinor', ${sum(
+    'receivedMinor',
+    `${condition} AND currencyCode = ?1`,
+  )},
   'count', ${sum('count', `${condition} AND currencyCode = ?1`)},
   'inOtherCurrencies', ${sum('count', `${condition} AND currencyCode <> ?1`)})`;
 

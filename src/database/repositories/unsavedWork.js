@@ -18,9 +18,9 @@ export default connection => ({
        FROM unsavedWork ORDER BY keptAt DESC`,
     ),
 
-  keep: (documentId, work, now) =>
+  keep: (work, now) =>
     connection.run('REPLACE INTO unsavedWork VALUES (?, ?, ?)', [
-      documentId,
+      work.fields.id,
       JSON.stringify(work),
       now,
     ]),

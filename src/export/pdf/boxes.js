@@ -39,9 +39,7 @@ export const sideBySide = boxes => {
   const present = boxes.filter(Boolean);
   return {
     height: Math.max(...present.map(box => box.height)),
-    html: markup`<div class="beside">${present.map(
-      box => box.html,
-    )}</div>`,
+    html: markup`<div class="beside">${present.map(box => box.html)}</div>`,
   };
 };
 

@@ -26,7 +26,9 @@ const titleBox = (document, {t}) => {
   );
   const stamp = document.status === 'paid' && {
     height: TEXT.name.line + 2 * SMALL_GAP,
-    html: markup`<div class="stamp name">${t('status.paid').toUpperCase()}</div>`,
+    html: markup`<div class="stamp name">${t(
+      'status.paid',
+    ).toUpperCase()}</div>`,
   };
   const lines = [
     textBox(title, 'title brand', width),

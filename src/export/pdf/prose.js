@@ -20,6 +20,7 @@ export const proseBoxes = (heading, text, {width}) => {
     height: TEXT.body.line,
     html: line,
     // Neither the first line nor the last is left alone on a page.
-    keepWithNext: index < lines.length - 1 && [0, lines.length - 2].includes(index),
+    keepWithNext:
+      index < lines.length - 1 && [0, lines.length - 2].includes(index),
   }));
 };

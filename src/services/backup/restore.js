@@ -38,7 +38,9 @@ const summarise = database =>
 const stage = (app, path, onProgress) =>
   app.fileQueue(async () => {
     const {database, device} = app;
-    const backup = await openBackup(device.files, path).catch(failAs('fileUnreadable'));
+    const backup = await openBackup(device.files, path).catch(
+      failAs('fileUnreadable'),
+    );
     const {unused: vault} = await readVaults(app);
     return withSpare(app, vault, async spare => {
       await unpackInto(spare, device.files, backup, onProgress);

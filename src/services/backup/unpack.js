@@ -47,7 +47,8 @@ export const openBackup = async (files, path) => {
   };
 };
 
-const addRegister = async (repositories, entries, clientNames) => {
+/** Inserts register entries, each with its whole document. */
+export const addRegister = async (repositories, entries, clientNames) => {
   const documents = entries
     .filter(entry => entry.document)
     .map(({serial, number, seq, document}) => {
@@ -103,7 +104,10 @@ export const unpackInto = async (database, files, backup, onProgress) => {
     }
   };
 
-  const total = format.LISTS.reduce((sum, list) => sum + manifest.files[list], 0);
+  const total = format.LISTS.reduce(
+    (sum, list) => sum + manifest.files[list],
+    0,
+  );
   let done = 0;
   await copyImages([{details: manifest.settings}]);
   for (const list of format.LISTS) {

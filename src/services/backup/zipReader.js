@@ -118,7 +118,9 @@ export const openZip = async (files, path) => {
   const read = async (position, length) => {
     ensure(position < size, 'backupCut');
     const range = {position, length: Math.min(length, size - position)};
-    const base64 = await files.read(path, range).catch(failAs('fileUnreadable'));
+    const base64 = await files
+      .read(path, range)
+      .catch(failAs('fileUnreadable'));
     return fieldsOf(toByteArray(base64));
   };
   ensure(

@@ -1,0 +1,40 @@
+import {Text} from 'react-native';
+import {themedStyles, typography} from '~theme';
+
+const INKS = [
+  'text',
+  'muted',
+  'link',
+  'danger',
+  'onAccent',
+  'onDanger',
+  'onSelected',
+  'onHeader',
+  'onHeaderMuted',
+];
+
+/** All text. `variant` is a name in `typography`; `ink` is a colour's or a tone's. */
+const Copy = ({variant = 'body', ink = 'text', align, style, ...props}) => {
+  const styles = useStyles();
+  return (
+    <Text
+      {...props}
+      style={[styles[variant], styles[`${ink}Ink`], styles[align], style]}
+    />
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  ...typography,
+  ...Object.fromEntries([
+    ...INKS.map(name => [`${name}Ink`, {color: colors[name]}]),
+    ...Object.entries(colors.tones).map(([name, {ink}]) => [
+      `${name}Ink`,
+      {color: ink},
+    ]),
+  ]),
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+}));
+
+export default Copy;

@@ -1,0 +1,4 @@
+import {useSelector} from 'react-redux';
+
+/** `{phase, error, settings, isPro, today, detected}` */
+export const useSession = () => useSelector(state => state.session);

@@ -1,0 +1,23 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {readsSlice} from '../reducers/readsSlice';
+import {sessionSlice, surroundingsOf} from '../reducers/sessionSlice';
+
+export const createStore = app =>
+  configureStore({
+    reducer: {session: sessionSlice.reducer, reads: readsSlice.reducer},
+    preloadedState: {
+      session: {
+        ...sessionSlice.getInitialState(),
+        ...surroundingsOf(app.device),
+      },
+    },
+    // The two checks walk the whole state on each action, 500-line quotes included.
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: app},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(readsSlice.middleware),
+    // A local read is done long before the next frame, which the default awaits.
+    enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
+  });

@@ -1,0 +1,33 @@
+import {Copy, Tappable} from '~components/Common';
+import {useLocale} from '~context/locale';
+import {radius, themedStyles} from '~theme';
+
+/** A preset or an earlier line, with its price in `currencyCode`. */
+const ItemChip = ({item, currencyCode, onPress}) => {
+  const styles = useStyles();
+  const {format} = useLocale();
+  return (
+    <Tappable style={styles.chip} onPress={() => onPress(item)}>
+      <Copy variant="chip" numberOfLines={1}>
+        {item.description}
+      </Copy>
+      <Copy variant="label" ink="muted">
+        {format.money(item.unitPriceMinor, {currencyCode})}
+      </Copy>
+    </Tappable>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  chip: {
+    maxWidth: 240,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.button,
+    backgroundColor: colors.card,
+  },
+}));
+
+export default ItemChip;
