@@ -6,6 +6,7 @@ const DEFAULTS = {
   behaviour: 'succeed',
   owned: false,
   shareOutcome: 'shared',
+  doubleText: false,
   denyPhotos: false,
   failNextWrite: false,
 };

@@ -60,6 +60,7 @@ const Desk = () => {
         {choice('behaviour', 'The store’s behaviour', STORE_BEHAVIOURS)}
         {choice('shareOutcome', 'The share sheet’s outcome', SHARE_OUTCOMES)}
         {tick('owned', 'The store account owns Pro')}
+        {tick('doubleText', 'Double text size, after a relaunch')}
         {tick('denyPhotos', 'Deny photo access')}
         {tick('failNextWrite', 'Fail the next write')}
         <button onClick={() => launch('?sample')}>Load sample data</button>

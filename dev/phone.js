@@ -1,9 +1,10 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, Dimensions} from 'react-native';
 import App from '../src/App';
 import {controls} from './controls';
 import {createDevice} from './standIns';
 import {drawPng} from './standIns/canvas';
 import {openStorage} from './standIns/storage';
+import {reportFontScale} from './standIns/textSize';
 
 const root = document.getElementById('root');
 const url = new URL(location.href);
@@ -33,6 +34,7 @@ const start = async () => {
   window.addEventListener('storage', () =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
+  reportFontScale(Dimensions, controls.doubleText ? 2 : 1);
   performance.mark('launch');
   AppRegistry.registerComponent('main', () => App);
   AppRegistry.runApplication('main', {rootTag: root, initialProps: {device}});

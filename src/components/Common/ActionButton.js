@@ -1,4 +1,5 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useRoom} from '~context/room';
 import {radius, row, themedStyles, useColors} from '~theme';
 import Copy from './Copy';
 import Glyph from './Glyph';
@@ -9,6 +10,7 @@ const INKS = {primary: 'onAccent', outline: 'text', danger: 'onDanger'};
 const ActionButton = ({label, icon, kind = 'primary', busy, ...props}) => {
   const styles = useStyles();
   const colors = useColors();
+  const {isNarrow} = useRoom();
   const ink = INKS[kind];
   return (
     <Tappable
@@ -17,8 +19,12 @@ const ActionButton = ({label, icon, kind = 'primary', busy, ...props}) => {
       aria-busy={Boolean(busy)}
       style={[styles.button, styles[kind]]}>
       <View style={[styles.content, busy && styles.hidden]}>
-        {icon && <Glyph name={icon} ink={ink} size={20} />}
-        <Copy variant="button" ink={ink} align="center" style={styles.label}>
+        {icon && !isNarrow && <Glyph name={icon} ink={ink} size={20} />}
+        <Copy
+          variant={isNarrow ? 'link' : 'button'}
+          ink={ink}
+          align="center"
+          style={styles.label}>
           {label}
         </Copy>
       </View>
@@ -37,7 +43,7 @@ const useStyles = themedStyles(colors => ({
   button: {
     minHeight: 52,
     maxWidth: '100%',
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 8,
     borderRadius: radius.button,
   },

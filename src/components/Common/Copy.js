@@ -25,7 +25,12 @@ const Copy = ({variant = 'body', ink = 'text', align, style, ...props}) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  ...typography,
+  ...Object.fromEntries(
+    Object.entries(typography).map(([name, face]) => [
+      name,
+      {...face, minWidth: 0},
+    ]),
+  ),
   ...Object.fromEntries([
     ...INKS.map(name => [`${name}Ink`, {color: colors[name]}]),
     ...Object.entries(colors.tones).map(([name, {ink}]) => [

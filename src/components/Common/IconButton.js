@@ -2,13 +2,13 @@ import {radius, themedStyles} from '~theme';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-const IconButton = ({icon, label, ink, filled, ...props}) => {
+const IconButton = ({icon, label, ink, filled, style, ...props}) => {
   const styles = useStyles();
   return (
     <Tappable
       {...props}
       aria-label={label}
-      style={[styles.button, filled && styles.filled]}>
+      style={[styles.button, filled && styles.filled, style]}>
       <Glyph name={icon} ink={filled ? 'onAccent' : ink} size={24} />
     </Tappable>
   );

@@ -73,7 +73,9 @@ const Sheet = ({title, action, buttons, tall, whenGone, onClose, children}) => {
           {tall ? (
             children
           ) : (
-            <Scroller style={styles.body}>{children}</Scroller>
+            <Scroller style={[styles.body, buttons && styles.aboveButtons]}>
+              {children}
+            </Scroller>
           )}
           {buttons && <BottomBar flat>{buttons}</BottomBar>}
           <View style={{height: inset}} />
@@ -105,7 +107,13 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 2,
     backgroundColor: colors.divider,
   },
-  head: {...row, zIndex: 1, paddingLeft: GUTTER, paddingRight: 4},
+  head: {
+    ...row,
+    zIndex: 1,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    backgroundColor: colors.card,
+  },
   title: {
     flex: 1,
     rowGap: 0,
@@ -113,7 +121,8 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'space-between',
   },
   words: {flexShrink: 1},
-  body: {flexGrow: 0, marginVertical: -8},
+  body: {flexGrow: 0, marginTop: -8},
+  aboveButtons: {marginBottom: -8},
 }));
 
 export default Sheet;

@@ -12,7 +12,7 @@ const Tile = ({icon, letters, tone = 'navy', size = 40, round}) => {
     backgroundColor: useColors().tones[tone].tint,
   };
   return (
-    <View aria-hidden style={[styles.tile, look]}>
+    <View role="none" aria-hidden style={[styles.tile, look]}>
       {letters ? (
         <Copy variant="link" ink={tone} allowFontScaling={false}>
           {letters}

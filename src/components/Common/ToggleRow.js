@@ -12,7 +12,7 @@ const ToggleRow = ({label, value, onChange}) => {
       onPress={() => onChange(!value)}
       style={styles.row}>
       <View style={[styles.track, value && styles.on]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
       <Copy style={styles.label}>{label}</Copy>
     </Tappable>
@@ -23,15 +23,25 @@ const useStyles = themedStyles(colors => ({
   row: {...row, gap: 10},
   track: {
     width: 48,
-    padding: 3,
+    height: 28,
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.outline,
     borderRadius: 14,
+    backgroundColor: colors.chip,
+  },
+  on: {borderColor: colors.selected, backgroundColor: colors.selected},
+  thumb: {
+    width: 16,
+    height: 16,
+    marginLeft: 4,
+    borderRadius: 11,
     backgroundColor: colors.outline,
   },
-  on: {alignItems: 'flex-end', backgroundColor: colors.selected},
-  thumb: {
+  thumbOn: {
     width: 22,
     height: 22,
-    borderRadius: 11,
+    marginLeft: 21,
     backgroundColor: colors.card,
   },
   label: {flex: 1},

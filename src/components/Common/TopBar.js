@@ -8,6 +8,9 @@ import IconButton from './IconButton';
 
 const WAYS_OUT = {back: 'arrow-left', close: 'close'};
 
+// As in the systems' own bars, text grows only so far, and leaves the page its room.
+const HEADER_TEXT = {numberOfLines: 2, maxFontSizeMultiplier: 1.3};
+
 const WayOut = ({kind}) => {
   const {t} = useLocale();
   const navigation = useNavigation();
@@ -26,18 +29,26 @@ const TopBar = ({title, subtitle, leading = 'back', actions, above, below}) => {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, {paddingTop: top}]}>
+    <View role="banner" style={[styles.bar, {paddingTop: top}]}>
       <View style={styles.content}>
         {above}
         <View style={[styles.row, leading && styles.led]}>
           {leading && <WayOut kind={leading} />}
           <View style={styles.main}>
             <View style={[styles.titles, subtitle && styles.squeezed]}>
-              <Copy variant="title" ink="onHeader" role="heading">
+              <Copy
+                variant="title"
+                ink="onHeader"
+                role="heading"
+                {...HEADER_TEXT}>
                 {title}
               </Copy>
               {Boolean(subtitle) && (
-                <Copy variant="caption" ink="onHeaderMuted" numberOfLines={2}>
+                <Copy
+                  variant="caption"
+                  ink="onHeaderMuted"
+                  {...HEADER_TEXT}
+                  numberOfLines={actions ? 1 : 2}>
                   {subtitle}
                 </Copy>
               )}

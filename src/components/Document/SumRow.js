@@ -3,6 +3,7 @@ import {BigAmount, Copy, Split} from '~components/Common';
 /** A label with its amount. `isTotal` is for the one that matters most. */
 const SumRow = ({label, amount, isTotal, style}) => (
   <Split
+    whole
     accessible
     role="group"
     aria-label={`${label}, ${amount}`}

@@ -15,7 +15,6 @@ export const NumberField = ({whole, ...props}) => (
   <TextField
     inputMode={whole ? 'numeric' : 'decimal'}
     enterKeyHint="done"
-    selectTextOnFocus
     {...props}
   />
 );
@@ -28,6 +27,9 @@ export const MoneyField = ({currencyCode, ...props}) => {
   const {locale} = useLocale();
   return <NumberField {...currencyAffix({locale, currencyCode})} {...props} />;
 };
+
+/** Column widths. A quantity needs room for three touch targets. */
+export const QUANTITY_AND_PRICE = [146, 130];
 
 export const QuantityField = ({form, name, ...props}) => {
   const {t, locale} = useLocale();
@@ -49,6 +51,7 @@ export const QuantityField = ({form, name, ...props}) => {
       name={name}
       prefix={stepper('minus', t('line.fewer'), -1)}
       suffix={stepper('plus', t('line.more'), 1)}
+      selectTextOnFocus
       style={styles.quantity}
     />
   );

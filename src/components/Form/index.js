@@ -8,6 +8,7 @@ export {default as FormSheet} from './FormSheet';
 export {
   MoneyField,
   NumberField,
+  QUANTITY_AND_PRICE,
   QuantityField,
   RateField,
 } from './NumberFields';

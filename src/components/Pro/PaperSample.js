@@ -20,7 +20,7 @@ const PaperSample = ({color, showsCredit}) => {
     </Copy>
   );
   return (
-    <View aria-hidden style={styles.paper}>
+    <View role="none" aria-hidden style={styles.paper}>
       <View style={[styles.head, {borderColor: fill}]}>
         {words(name, text)}
       </View>

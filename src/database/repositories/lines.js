@@ -89,7 +89,7 @@ export default connection => {
            SELECT searchKey FROM (
              SELECT searchKey FROM usedItems WHERE currencyCode = ?
              AND searchKey BETWEEN ? AND ? LIMIT ${SAME_START}))
-         ORDER BY +uses DESC, searchKey LIMIT ?`,
+         ORDER BY instr(searchKey, ?) <> 1, uses DESC, searchKey LIMIT ?`,
         [
           currencyCode,
           currencyCode,
@@ -97,6 +97,7 @@ export default connection => {
           currencyCode,
           start,
           `${start}\uffff`,
+          start,
           limit,
         ],
       );

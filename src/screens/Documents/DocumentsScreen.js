@@ -14,6 +14,7 @@ import {
 import {renderDocumentRow} from '~components/Document/DocumentRow';
 import {TYPE_ICONS} from '~components/Document/looks';
 import {useLocale} from '~context/locale';
+import {useRoom} from '~context/room';
 import {TYPES} from '~domain/status';
 import {useAction} from '~hooks/useAction';
 import {useDocumentFilter} from '~hooks/useDocumentFilter';
@@ -27,6 +28,8 @@ import Filters from './components/Filters';
 const DocumentsScreen = ({route}) => {
   const styles = useStyles();
   const {t} = useLocale();
+  const {isNarrow} = useRoom();
+  const ExportButton = isNarrow ? IconButton : LinkButton;
   const {shareCsv} = useJobs();
   const newDocument = useNewDocument();
   const [run] = useAction();
@@ -50,11 +53,11 @@ const DocumentsScreen = ({route}) => {
       title={t('tabs.Documents')}
       actions={
         <>
-          <LinkButton
+          <ExportButton
             icon="tray-arrow-up"
             ink="onHeader"
             label={t('documents.export')}
-            style={styles.export}
+            style={[styles.export, !isNarrow && styles.labelled]}
             onPress={exportCsv}
           />
           <IconButton filled icon="plus" {...add} />
@@ -108,13 +111,12 @@ const DocumentsScreen = ({route}) => {
 
 const useStyles = themedStyles(colors => ({
   export: {
-    flexShrink: 1,
     marginRight: 8,
-    paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.headerOutline,
     borderRadius: 24,
   },
+  labelled: {paddingHorizontal: 14},
   filters: {
     ...column,
     zIndex: 1,

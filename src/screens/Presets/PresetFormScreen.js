@@ -1,6 +1,12 @@
 import {Columns, Panel} from '~components/Common';
 import KindField from '~components/Document/KindField';
-import {FormPage, MoneyField, QuantityField, TextField} from '~components/Form';
+import {
+  FormPage,
+  MoneyField,
+  QUANTITY_AND_PRICE,
+  QuantityField,
+  TextField,
+} from '~components/Form';
 import {useFeedback} from '~context/feedback';
 import {useLocale} from '~context/locale';
 import {newId} from '~domain/ids';
@@ -63,7 +69,7 @@ const PresetFormScreen = ({route}) => {
           autoFocus={!preset}
           required
         />
-        <Columns>
+        <Columns widths={QUANTITY_AND_PRICE}>
           <QuantityField
             form={form}
             name="defaultQty"

@@ -93,8 +93,12 @@ export const drive = (page, language = 'en') => {
       const box = await get('img', t('signature.pad')).boundingBox();
       const unit = box.width * size;
       const at = step => [
-        box.x + box.width * from[0] + unit * (step / 36 - 0.06 * Math.sin(step)),
-        box.y + box.height * from[1] + unit * Math.cos(step) * (0.16 - step / 300),
+        box.x +
+          box.width * from[0] +
+          unit * (step / 36 - 0.06 * Math.sin(step)),
+        box.y +
+          box.height * from[1] +
+          unit * Math.cos(step) * (0.16 - step / 300),
       ];
       await page.mouse.move(...at(0));
       await page.mouse.down();
@@ -134,7 +138,13 @@ export const drive = (page, language = 'en') => {
 /** Every test also fails on a console error or on a request to another address. */
 export const test = base.extend({
   language: ['en', {option: true}],
-  phone: async ({page, baseURL, language}, run) => {
+  doubleText: [false, {option: true}],
+  phone: async ({page, baseURL, language, doubleText}, run) => {
+    if (doubleText) {
+      await page.addInitScript(() =>
+        localStorage.setItem('preview.doubleText', 'true'),
+      );
+    }
     const complaints = [];
     page.on('pageerror', error => complaints.push(error.stack));
     page.on('console', message => {
@@ -143,7 +153,10 @@ export const test = base.extend({
       }
     });
     page.on('request', request => {
-      if (!/^(data|blob):/.test(request.url()) && !request.url().startsWith(baseURL)) {
+      if (
+        !/^(data|blob):/.test(request.url()) &&
+        !request.url().startsWith(baseURL)
+      ) {
         complaints.push(request.url());
       }
     });

@@ -196,7 +196,10 @@ export const spoilDatabase = page =>
           const change = target.result.transaction('keyval', 'readwrite');
           change
             .objectStore('keyval')
-            .put(new Uint8Array(4096).fill(7), 'documents/vaults/1/quotebelt.db');
+            .put(
+              new Uint8Array(4096).fill(7),
+              'documents/vaults/1/quotebelt.db',
+            );
           change.oncomplete = () => resolve();
         };
       }),
@@ -233,7 +236,12 @@ const extremes = async (phone, visit) => {
   await phone.writeQuote({
     client: LONG_NAME,
     lines: [
-      {kind: 'materials', description: LONG_NAME, qty: '99999', price: '654321.98'},
+      {
+        kind: 'materials',
+        description: LONG_NAME,
+        qty: '99999',
+        price: '654321.98',
+      },
     ],
   });
   await visit('long-editor');
@@ -256,4 +264,22 @@ const extremes = async (phone, visit) => {
   await visit('long-client');
 };
 
-export const TOURS = {firstLaunch, quoting, invoicing, settings, recovery, extremes};
+export const TOURS = {
+  firstLaunch,
+  quoting,
+  invoicing,
+  settings,
+  recovery,
+  extremes,
+};
+
+const german = {locale: 'de-DE', language: 'de', timezoneId: 'Europe/Berlin'};
+
+/** Playwright options for each way that the app has to look right. */
+export const LOOKS = {
+  light: {},
+  dark: {colorScheme: 'dark'},
+  'german-320': {...german, viewport: {width: 320, height: 640}},
+  tablet: {viewport: {width: 820, height: 1180}},
+  'double-text': {doubleText: true},
+};

@@ -9,12 +9,14 @@ import {
   Wrap,
 } from '~components/Common';
 import {useLocale} from '~context/locale';
+import {useRoom} from '~context/room';
 import {FREE_QUOTES} from '~domain/limits';
 import {STATUSES} from '~domain/status';
 import {useSession} from '~hooks/useSession';
+import {TOUCH} from '~theme';
 
-// Where six do not fit on one line, they break into two even ones.
-const HALVES = [STATUSES.slice(0, 3), STATUSES.slice(3)];
+const LETTER_WIDTH = 7;
+const MARGINS = 44;
 
 const Usage = ({used}) => {
   const {t} = useLocale();
@@ -39,23 +41,25 @@ const Usage = ({used}) => {
 const StatusCounts = ({overview: {byStatus, quoteCount}, onChoose}) => {
   const {t, format} = useLocale();
   const {isPro} = useSession();
+  const {width, fontScale} = useRoom();
+  // Where six do not fit on one line, they break into even rows.
+  const needed = STATUSES.reduce((sum, status) => {
+    const text = t(`status.${status}`).length * LETTER_WIDTH * fontScale;
+    return sum + Math.max(TOUCH, text + 8);
+  }, MARGINS);
   return (
     <Panel style={styles.panel}>
       <Wrap style={styles.counts}>
-        {HALVES.map(half => (
-          <Wrap key={half[0]} style={styles.half}>
-            {half.map(status => (
-              <Tappable
-                key={status}
-                style={styles.count}
-                onPress={() => onChoose(status)}>
-                <Copy variant="heading">{format.number(byStatus[status])}</Copy>
-                <Copy variant="small" ink="muted">
-                  {t(`status.${status}`)}
-                </Copy>
-              </Tappable>
-            ))}
-          </Wrap>
+        {STATUSES.map(status => (
+          <Tappable
+            key={status}
+            style={[styles.count, needed > width && styles.third]}
+            onPress={() => onChoose(status)}>
+            <Copy variant="heading">{format.number(byStatus[status])}</Copy>
+            <Copy variant="small" ink="muted">
+              {t(`status.${status}`)}
+            </Copy>
+          </Tappable>
         ))}
       </Wrap>
       {!isPro && <Usage used={quoteCount} />}
@@ -66,8 +70,8 @@ const StatusCounts = ({overview: {byStatus, quoteCount}, onChoose}) => {
 const styles = StyleSheet.create({
   panel: {gap: 0, paddingVertical: 8},
   counts: {gap: 0, marginHorizontal: -10},
-  half: {flexGrow: 1, maxWidth: '100%', gap: 0},
   count: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 4},
+  third: {minWidth: '33%'},
   usage: {alignItems: 'center', columnGap: 10, rowGap: 0, marginBottom: -6},
   meter: {flexGrow: 1, minWidth: 32},
 });

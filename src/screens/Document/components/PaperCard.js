@@ -57,7 +57,10 @@ const PaperCard = ({document}) => {
   const dated = day => ({date: format.shortDay(day, today)});
   return (
     <Panel style={styles.paper}>
-      <Split style={styles.head} end={<StatusBadge document={document} />}>
+      <Split
+        whole
+        style={styles.head}
+        end={<StatusBadge document={document} />}>
         <View style={styles.business}>
           {logoUri && (
             <Image
@@ -107,7 +110,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.accent,
   },
   business: {...row, gap: 8},
-  businessName: {flex: 1},
+  businessName: {flexShrink: 1},
   logo: {width: 32, height: 32, borderRadius: 6, backgroundColor: paper.sheet},
   parties: {alignItems: 'flex-start'},
   signature: {

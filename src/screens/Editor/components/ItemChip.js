@@ -8,7 +8,7 @@ const ItemChip = ({item, currencyCode, onPress}) => {
   const {format} = useLocale();
   return (
     <Tappable style={styles.chip} onPress={() => onPress(item)}>
-      <Copy variant="chip" numberOfLines={1}>
+      <Copy variant="chip" numberOfLines={1} style={styles.name}>
         {item.description}
       </Copy>
       <Copy variant="label" ink="muted">
@@ -20,7 +20,6 @@ const ItemChip = ({item, currencyCode, onPress}) => {
 
 const useStyles = themedStyles(colors => ({
   chip: {
-    maxWidth: 240,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderWidth: 1,
@@ -28,6 +27,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
+  name: {maxWidth: 240},
 }));
 
 export default ItemChip;

@@ -11,6 +11,7 @@ import KindField from '~components/Document/KindField';
 import {
   FormSheet,
   MoneyField,
+  QUANTITY_AND_PRICE,
   QuantityField,
   TextField,
   ToggleField,
@@ -160,7 +161,7 @@ const LineSheet = ({draftForm, items, onType}) => {
         currencyCode={currencyCode}
         onChoose={complete}
       />
-      <Columns>
+      <Columns widths={QUANTITY_AND_PRICE}>
         <QuantityField form={form} name="qty" label={t('fields.quantity')} />
         <MoneyField
           form={form}
@@ -171,7 +172,9 @@ const LineSheet = ({draftForm, items, onType}) => {
           autoFocus={asksForPrice}
         />
       </Columns>
-      <Split end={<LineAmount form={form} price={price} pricing={pricing} />}>
+      <Split
+        whole
+        end={<LineAmount form={form} price={price} pricing={pricing} />}>
         <ToggleField form={form} name="taxable" label={t('fields.taxable')} />
       </Split>
     </FormSheet>

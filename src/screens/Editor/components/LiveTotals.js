@@ -1,24 +1,23 @@
 import {memo} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Problem} from '~components/Common';
 import SumRow, {renderSumRow} from '~components/Document/SumRow';
 import {useLocale} from '~context/locale';
+import {useRoom} from '~context/room';
 import {isTooLarge} from '~domain/drafts';
 import {summaryRows} from '~domain/figures';
 import {usePricing} from '~hooks/useEditor';
 import {useKeyboardShown} from '~hooks/useKeyboardShown';
 import {useSession} from '~hooks/useSession';
 
-// In a shorter window, at normal text size, the rows would crowd out the lines.
-const ROOM_FOR_ROWS = 600;
 const UNKNOWN = '–';
 
 /** The total is always in view, and the rows above it wherever there is room. */
 const LiveTotals = ({form, lines}) => {
   const {t, format} = useLocale();
   const {taxName} = useSession().settings;
-  const {height, fontScale} = useWindowDimensions();
-  const hasRoom = !useKeyboardShown() && height / fontScale >= ROOM_FOR_ROWS;
+  const {isShort} = useRoom();
+  const hasRoom = !useKeyboardShown() && !isShort;
   const pricing = usePricing(form, lines);
   const tooLarge = isTooLarge(pricing);
   const known = amount => (pricing.isExact && !tooLarge ? amount : UNKNOWN);

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {
   ActionButton,
   Copy,
@@ -11,6 +11,7 @@ import {
 import NoPresets from '~components/Preset/NoPresets';
 import PresetRow from '~components/Preset/PresetRow';
 import {useLocale} from '~context/locale';
+import {useReveal} from '~context/reveal';
 import {usePages, useRead} from '~hooks/useRead';
 import ItemChip from './ItemChip';
 
@@ -61,12 +62,25 @@ const PresetShelf = ({onAdd}) => {
   const {t} = useLocale();
   const favourites = useRead('favouritePresets').data;
   const [isPicking, setIsPicking] = useState(false);
+  const [added, setAdded] = useState(0);
+  const shelf = useRef(null);
+  const reveal = useReveal();
   const add = preset => {
     Keyboard.dismiss();
     onAdd(preset);
+    setAdded(added + 1);
   };
+
+  // Each new line pushes the shelf down, and the next tap needs it in view.
+  useEffect(() => {
+    if (added > 0) {
+      reveal(shelf.current);
+      reveal(null);
+    }
+  }, [added, reveal]);
+
   return (
-    <>
+    <View ref={shelf} collapsable={false} style={styles.shelf}>
       <SectionTitle
         title={t('presets.title')}
         link={{label: t('presets.addFrom'), onPress: () => setIsPicking(true)}}
@@ -90,8 +104,12 @@ const PresetShelf = ({onAdd}) => {
       {isPicking && (
         <PresetPicker onAdd={add} onClose={() => setIsPicking(false)} />
       )}
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  shelf: {gap: 12},
+});
 
 export default PresetShelf;

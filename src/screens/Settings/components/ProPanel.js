@@ -29,14 +29,13 @@ const ProPanel = ({onUpgrade}) => {
           }
           end={
             !isPro && (
-              <Wrap>
-                <ActionButton label={t('pro.upgrade')} onPress={onUpgrade} />
-              </Wrap>
+              <LinkButton label={t('pro.upgrade')} onPress={onUpgrade} />
             )
           }
         />
         <LinkButton
           label={waitingFor ? t('pro.asking') : t('pro.restore')}
+          ink="muted"
           aria-busy={Boolean(waitingFor)}
           onPress={() => request('restorePro')}
         />
