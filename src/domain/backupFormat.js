@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import {daysBetween} from './dates';
 import {NEXT_NUMBER} from './numberFields';
-import {formatNumber} from './numbering';
+import {formatNumber, samePrefix} from './numbering';
 import * as schemas from './schemas';
 import {STATUSES, TYPES} from './status';
 import * as is from './values';
@@ -126,7 +126,11 @@ export const manifestSchema = v.object({
   files: v.object(v.entriesFromList(LISTS, is.count)),
   imageCount: is.count,
   settings: schemas.settingsSchema,
-  series: listOf({type, prefix: is.prefix, restartsYearly: is.flag}),
+  series: v.pipe(
+    listOf({type, prefix: is.prefix, restartsYearly: is.flag}),
+    v.length(2),
+    v.check(([a, b]) => a.type !== b.type && !samePrefix(a.prefix, b.prefix)),
+  ),
   seriesStarts: listOf({type, year, seq: is.number(NEXT_NUMBER)}),
 });
 

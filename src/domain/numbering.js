@@ -18,7 +18,7 @@ const fillYear = (prefix, year) => prefix.split(YEAR_TOKEN).join(year);
 export const formatNumber = ({prefix, year, seq}) =>
   fillYear(prefix, year) + String(seq).padStart(4, '0');
 
-export const samePrefix = (first, second, year) =>
+export const samePrefix = (first, second, year = YEAR_TOKEN) =>
   fillYear(first, year).toLowerCase() === fillYear(second, year).toLowerCase();
 
 const withoutPunctuation = text => text.replace(/[\s./_#-]/g, '');

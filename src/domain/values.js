@@ -70,7 +70,7 @@ const withScheme = link =>
 
 export const link = optional(
   text(typed => withScheme(cleanLine(typed)), limits.MAX_LINK),
-  value => /^https?:\/\/[^\s/.@]+(\.[^\s/.@]+)+(\/\S*)?$/.test(value),
+  value => /^https?:\/\/[^\s/?#.@]+(\.[^\s/?#.@]+)+([/?#]\S*)?$/.test(value),
   'link',
 );
 

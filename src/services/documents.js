@@ -34,8 +34,10 @@ export const issueDocument = (app, id) =>
 export const declineQuote = (app, id) =>
   changeDocument(app, id, 'decline', () => ({status: 'declined'}));
 
-export const updateDetails = (app, id) =>
-  changeDocument(app, id, 'updateDetails', freeze);
+export const updateDetails = async (app, id) => {
+  await changeDocument(app, id, 'updateDetails', freeze);
+  await sweepImages(app);
+};
 
 /** A sent quote keeps the blocks that the client was sent. */
 export const signQuote = (app, {id, image, ...signer}) =>

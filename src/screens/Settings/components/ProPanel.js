@@ -1,10 +1,4 @@
-import {
-  ActionButton,
-  LinkButton,
-  ListRow,
-  Panel,
-  Wrap,
-} from '~components/Common';
+import {LinkButton, ListRow, Panel} from '~components/Common';
 import StoreNotice from '~components/Pro/StoreNotice';
 import {useLocale} from '~context/locale';
 import {FREE_QUOTES} from '~domain/limits';
