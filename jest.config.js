@@ -27,7 +27,7 @@ module.exports = {
       ...shared,
       displayName: 'phone',
       preset: '@react-native/jest-preset',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['<rootDir>/test/support/phoneSetup.js'],
       testMatch: ['<rootDir>/test/{native,screens}/*.test.js'],
     },
   ],

@@ -39,6 +39,14 @@ body {
   margin: auto;
 }
 
+/* A covered screen keeps its layout and scroll position, as it does on a phone. */
+#root
+  div[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+  display: flex !important;
+  z-index: -1;
+  content-visibility: hidden;
+}
+
 .desk {
   flex: 1;
   display: flex;

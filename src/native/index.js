@@ -10,7 +10,7 @@ import {readLocale} from './locale';
 import PdfViewer from './PdfViewer';
 import {pickFile} from './pickFile';
 import {pickLogo} from './pickLogo';
-import {createPrinter} from './printer';
+import {printer} from './printer';
 import {share} from './share';
 import {sql} from './sql';
 
@@ -19,7 +19,7 @@ export default {
   clock: {now: () => new Date()},
   sql,
   files,
-  printer: createPrinter(),
+  printer,
   billing: createBilling(),
   share,
   pickLogo,

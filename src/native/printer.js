@@ -9,30 +9,31 @@ import {withinTime} from './timeLimit';
 // Past Android's own 30 seconds, after which it takes the next job.
 const PRINT_TIMEOUT_MS = 35_000;
 
-export const createPrinter = () => {
-  // Overlapping jobs hang on iOS and are refused on Android.
-  const enqueue = createQueue();
-  // iOS ignores the margins of @page, and Android ignores `padding`.
-  const needsCssMargins = Platform.OS === 'android';
-  return {
-    needsCssMargins,
-    print: ({html, path, width, height, margin}) =>
-      enqueue(async () => {
-        const {filePath} = await withinTime(
-          PRINT_TIMEOUT_MS,
-          generatePDF({
-            html,
-            width,
-            height,
-            fileName: newId(),
-            bgColor: '#FFFFFF',
-            shouldPrintBackgrounds: true,
-            ...(needsCssMargins ? {} : {padding: margin}),
-          }),
-        );
-        await moveInto(path, filePath);
-        // iOS reports success even when it could not write the file.
-        ensure((await files.size(path)) > 0, 'pdfFailed');
-      }),
-  };
+// Overlapping jobs hang on iOS and are refused on Android.
+const enqueue = createQueue();
+
+export const printer = {
+  /** iOS ignores the margins of @page, and Android ignores `padding`. */
+  get needsCssMargins() {
+    return Platform.OS === 'android';
+  },
+
+  print: ({html, path, width, height, margin}) =>
+    enqueue(async () => {
+      const {filePath} = await withinTime(
+        PRINT_TIMEOUT_MS,
+        generatePDF({
+          html,
+          width,
+          height,
+          fileName: newId(),
+          bgColor: '#FFFFFF',
+          shouldPrintBackgrounds: true,
+          ...(printer.needsCssMargins ? {} : {padding: margin}),
+        }),
+      );
+      await moveInto(path, filePath);
+      // iOS reports success even when it could not write the file.
+      ensure((await files.size(path)) > 0, 'pdfFailed');
+    }),
 };

@@ -113,7 +113,11 @@ test('an amount pasted as any offered locale prints it reads back the same', () 
     return value === 123456789 ? [] : [`${locale} ${error}`];
   });
   // Haiti's G and Myanmar's K read as multipliers. Cape Verde's $ is its decimal mark.
-  expect(unread).toEqual(['fr-HT notANumber', 'my-MM notANumber', 'pt-CV notANumber']);
+  expect(unread).toEqual([
+    'fr-HT notANumber',
+    'my-MM notANumber',
+    'pt-CV notANumber',
+  ]);
 });
 
 test('a blank rate is 0, and a quantity must be above it', () => {

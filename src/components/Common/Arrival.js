@@ -10,10 +10,13 @@ const Arrival = ({offset, style, ...props}) => {
   );
 
   useEffect(() => {
+    if (reducedMotion) {
+      return undefined;
+    }
     // Driven from JavaScript, so that touches and measurements follow the view.
     const glide = Animated.timing(shift, {
       toValue: 0,
-      duration: reducedMotion ? 0 : 180,
+      duration: 180,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });

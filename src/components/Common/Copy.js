@@ -28,7 +28,7 @@ const useStyles = themedStyles(colors => ({
   ...Object.fromEntries(
     Object.entries(typography).map(([name, face]) => [
       name,
-      {...face, minWidth: 0},
+      {...face, minWidth: 0, maxWidth: '100%'},
     ]),
   ),
   ...Object.fromEntries([

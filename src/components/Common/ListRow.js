@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useRoom} from '~context/room';
 import {row} from '~theme';
 import Copy from './Copy';
 import Glyph from './Glyph';
@@ -10,7 +11,7 @@ import Tile from './Tile';
 const ListRow = ({
   icon,
   tone,
-  leading = icon && <Tile icon={icon} tone={tone} />,
+  leading,
   title,
   titleVariant = 'strong',
   ink,
@@ -19,10 +20,11 @@ const ListRow = ({
   mark,
   ...props
 }) => {
+  const hasRoomForIcon = useRoom().fontScale < 1.5;
   const Frame = props.onPress ? Tappable : View;
   return (
     <Frame {...props} style={styles.row}>
-      {leading}
+      {hasRoomForIcon && icon ? <Tile icon={icon} tone={tone} /> : leading}
       <Split end={end} style={styles.body}>
         <Copy variant={titleVariant} ink={ink} numberOfLines={3}>
           {title}

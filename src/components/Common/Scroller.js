@@ -35,6 +35,7 @@ const Scroller = ({style, children}) => {
     <ScrollView
       ref={scroller}
       style={style}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={({nativeEvent}) => {
