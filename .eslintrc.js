@@ -33,7 +33,7 @@ const zones = [
   {
     target: './src/components/Common',
     from: './src/hooks',
-    except: ['./useBottomInset.js', './useErrorText.js'],
+    except: ['./useBottomInset.js', './useErrorText.js', './useIsLate.js'],
     message: 'Common components never read the store.',
   },
 ];
@@ -68,6 +68,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import', 'i18next'],
   env: {es2022: true},
+  globals: {atob: 'readonly', btoa: 'readonly'},
   ignorePatterns: ['build/', 'android/', 'ios/', '!.*.js'],
   settings: {
     'import/resolver': {'babel-module': {extensions: ['.js', '.mjs', '.json']}},

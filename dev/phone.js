@@ -35,7 +35,8 @@ const start = async () => {
     document.dispatchEvent(new Event('visibilitychange')),
   );
   reportFontScale(Dimensions, controls.doubleText ? 2 : 1);
-  performance.mark('launch');
+  // The benchmark starts its clock here.
+  await window.beforeLaunch?.(device, storage.disk);
   AppRegistry.registerComponent('main', () => App);
   AppRegistry.runApplication('main', {rootTag: root, initialProps: {device}});
 };

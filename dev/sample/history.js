@@ -49,20 +49,27 @@ export const makeLine = ({pick, between, chance}) => {
   };
 };
 
-/** One job's documents: a quote, an invoice, or a signed quote with its invoice. */
-const makeJob = (random, {settings, client, letterheadId, day, isRecent}) => {
-  const {between, chance, pick} = random;
+const makeDraft = (random, {settings, client, day}, lineCount) => {
+  const {between} = random;
   const createdAt = `${day}T${between(10, 17)}:${between(10, 59)}:00-05:00`;
   const draft = {
     ...blankDraft('quote', settings, day),
     status: 'draft',
     clientId: client.id,
-    lines: Array.from({length: between(2, 14)}, () => makeLine(random)),
+    lines: Array.from({length: lineCount}, () => makeLine(random)),
     payments: [],
     createdAt,
     updatedAt: createdAt,
   };
-  draft.totalMinor = calculateTotals(draft).totalMinor;
+  return {...draft, totalMinor: calculateTotals(draft).totalMinor};
+};
+
+/** One job's documents: a quote, an invoice, or a signed quote with its invoice. */
+const makeJob = (random, job) => {
+  const {between, chance, pick} = random;
+  const {settings, client, letterheadId, day, isRecent} = job;
+  const draft = makeDraft(random, job, between(2, 14));
+  const {createdAt} = draft;
   const issued = {
     ...draft,
     letterheadId,
@@ -109,6 +116,9 @@ const makeJob = (random, {settings, client, letterheadId, day, isRecent}) => {
   return [status === 'draft' ? draft : {...issued, status}];
 };
 
+/** The oldest document, QT-0001, is a draft of 200 lines. */
+const makeLongDraft = (random, job) => [makeDraft(random, job, 200)];
+
 export const makeHistory = async (app, {settings, signatures, count, seed}) => {
   const {database, device} = app;
   const random = createRandom(seed);
@@ -143,7 +153,8 @@ export const makeHistory = async (app, {settings, signatures, count, seed}) => {
     const batch = [];
     while (batch.length < BATCH && serial < count) {
       const daysAgo = Math.floor(span * (1 - (serial + 1) / count));
-      const job = makeJob(random, {
+      const make = serial === 0 ? makeLongDraft : makeJob;
+      const job = make(random, {
         settings,
         letterheadId,
         client: random.pick(clients),

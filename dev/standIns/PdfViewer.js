@@ -1,4 +1,4 @@
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '~domain/base64';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import {useEffect, useRef} from 'react';
 import {useDevice} from '~context/device';
@@ -8,7 +8,7 @@ const GAP = 12;
 const drawPages = async (base64, width, container) => {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
-  const pdf = await pdfjs.getDocument({data: toByteArray(base64)}).promise;
+  const pdf = await pdfjs.getDocument({data: fromBase64(base64)}).promise;
   const canvases = [];
   for (let number = 1; number <= pdf.numPages; number += 1) {
     const page = await pdf.getPage(number);

@@ -7,7 +7,7 @@ import {interceptStorage} from '../../test/standIns/intercept';
 import {createSql} from '../../test/standIns/sql';
 import {controls} from '../controls';
 
-const SLICE_MS = 30;
+const SLICE_MS = 20;
 // A database of this size takes too long to save at every commit.
 const LARGE_BYTES = 4e6;
 const IDLE_MS = 1500;

@@ -1,7 +1,4 @@
-// Shared SQL. Every call is a native hop on a phone, so any number of rows
-// goes in as one JSON parameter of one statement.
-
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+// SQL that the repositories share.
 
 /** Joins `[sql, ...params]` conditions with AND, and skips the falsy ones. */
 export const allOf = conditions => {
@@ -44,15 +41,38 @@ export const updating = columns =>
     column => `${column} = excluded.${column}`,
   )}`;
 
-/** Returns a function that inserts a list of records. */
+export const toStored = value => {
+  if (value === undefined || value === null) {
+    return null;
+  }
+  if (typeof value === 'boolean') {
+    return Number(value);
+  }
+  return typeof value === 'object' ? JSON.stringify(value) : value;
+};
+
+// SQLite takes 32,766 parameters in a statement.
+const MAX_PARAMETERS = 30_000;
+
+/**
+ * Returns a function that inserts a list of records. Every call is a native hop
+ * on a phone, so they go in as one statement if they fit.
+ */
 export const inserter = (connection, table, columns, onConflict = '') => {
-  const sql = `INSERT INTO ${table} (${columns})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`)}
-    FROM json_each(?) WHERE true ${onConflict}`;
+  const row = `(${columns.map(() => '?')})`;
+  const start = `INSERT INTO ${table} (${columns}) VALUES ${row}`;
+  const batchSize = Math.floor(MAX_PARAMETERS / columns.length);
   return async records => {
-    if (records.length > 0) {
-      const rows = records.map(record => columns.map(column => record[column]));
-      await connection.run(sql, [JSON.stringify(rows)]);
+    for (let at = 0; at < records.length; at += batchSize) {
+      const batch = records.slice(at, at + batchSize);
+      const params = [];
+      for (const record of batch) {
+        for (const column of columns) {
+          params.push(toStored(record[column]));
+        }
+      }
+      const more = `,${row}`.repeat(batch.length - 1);
+      await connection.run(`${start}${more} ${onConflict}`, params);
     }
   };
 };

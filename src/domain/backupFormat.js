@@ -14,7 +14,7 @@ export const MAX_BACKUP_GB = 2;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_GB * 1e9;
 export const MAX_ENTRY_BYTES = 32e6;
 export const MAX_ENTRIES = 65_000;
-export const RECORDS_PER_FILE = 50;
+export const RECORDS_PER_FILE = 25;
 const REMIND_AFTER_DAYS = 30;
 
 export const pageFile = (list, page) => `${list}/${page}.json`;

@@ -1,18 +1,26 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer, useState} from 'react';
 import {useLocale} from '~context/locale';
 import {periodRange} from '~domain/dates';
 import {labelsOf} from '~domain/status';
 
 const NONE = {search: '', type: null, status: null, period: null, range: null};
 
+/** Drops a status that the chosen type cannot have. */
+const withChanges = (choices, changes) => {
+  const next = {...choices, ...changes};
+  return labelsOf(next.type).includes(next.status)
+    ? next
+    : {...next, status: null};
+};
+
 /** The list's filter. A new `request`, such as the Dashboard's, replaces it. */
 export const useDocumentFilter = request => {
   const {today} = useLocale();
-  const [choices, setChoices] = useState({...NONE, ...request});
+  const [choices, choose] = useReducer(withChanges, {...NONE, ...request});
   const [seenRequest, setSeenRequest] = useState(request);
   if (request !== seenRequest) {
     setSeenRequest(request);
-    setChoices({...NONE, ...request});
+    choose({...NONE, ...request});
   }
 
   const filter = useMemo(() => {
@@ -27,14 +35,7 @@ export const useDocumentFilter = request => {
     isFiltered: Boolean(
       filter.search || filter.type || filter.status || filter.from,
     ),
-    clear: () => setChoices(NONE),
-    /** Drops a status that the chosen type cannot have. */
-    choose: changes =>
-      setChoices(old => {
-        const next = {...old, ...changes};
-        return labelsOf(next.type).includes(next.status)
-          ? next
-          : {...next, status: null};
-      }),
+    choose,
+    clear: () => choose(NONE),
   };
 };

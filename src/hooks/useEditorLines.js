@@ -5,6 +5,7 @@ import {MAX_LINES} from '~domain/limits';
 import {changeLines, findSameItem} from '~domain/lineList';
 import {useAction} from './useAction';
 import {useSession} from './useSession';
+import {useSteady} from './useSteady';
 
 /** The editor's lines, and `opened`: the one in the sheet, as `{line, typed}`. */
 export const useEditorLines = ({initial, initiallyOpened, currencyCode}) => {
@@ -41,7 +42,7 @@ export const useEditorLines = ({initial, initiallyOpened, currencyCode}) => {
       }
     },
 
-    addPreset: preset => {
+    addPreset: useSteady(preset => {
       const line = lineFromPreset(preset, currencyCode, settings);
       const same = findSameItem(lines, line);
       if (same) {
@@ -53,6 +54,6 @@ export const useEditorLines = ({initial, initiallyOpened, currencyCode}) => {
             : change({type: 'put', line}),
         );
       }
-    },
+    }),
   };
 };

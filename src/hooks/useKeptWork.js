@@ -1,7 +1,8 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo} from 'react';
 import {AppState} from 'react-native';
 import {ignore} from '~domain/errors';
 import {useJobs} from './useJobs';
+import {useSteady} from './useSteady';
 
 const KEEP_EVERY_MS = 300;
 
@@ -12,10 +13,7 @@ const KEEP_EVERY_MS = 300;
  */
 export const useKeptWork = (documentId, readWork) => {
   const {keepWork, discardWork} = useJobs();
-  const latest = useRef(readWork);
-  useEffect(() => {
-    latest.current = readWork;
-  });
+  const currentWork = useSteady(readWork);
 
   const keeper = useMemo(() => {
     let timer = null;
@@ -28,7 +26,7 @@ export const useKeptWork = (documentId, readWork) => {
       }
       clearTimeout(timer);
       timer = null;
-      const work = latest.current();
+      const work = currentWork();
       if (work) {
         keepWork(work).catch(ignore);
       } else if (isKept) {
@@ -57,7 +55,7 @@ export const useKeptWork = (documentId, readWork) => {
         discard();
       },
     };
-  }, [documentId, keepWork, discardWork]);
+  }, [documentId, currentWork, keepWork, discardWork]);
 
   useEffect(() => {
     const listener = AppState.addEventListener('change', keeper.flush);

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {readsSlice} from '~redux/reducers/readsSlice';
+import {useCatchUp} from './useCatchUp';
 
 // Leaving out the fetching flags spares a render when a new read changes nothing.
 const selectFromResult = ({data, error, hasNextPage}) => ({
@@ -10,6 +11,7 @@ const selectFromResult = ({data, error, hasNextPage}) => ({
 
 /** Reads one of readsSlice's entries. `data` stays until newer data replaces it. */
 export const useRead = (name, argument, {skip = false} = {}) => {
+  useCatchUp(name);
   const {useQuery} = readsSlice.endpoints[name];
   const {data, error, refetch} = useQuery(argument, {skip, selectFromResult});
   return {data: skip ? undefined : data, error, retry: refetch};
@@ -17,6 +19,7 @@ export const useRead = (name, argument, {skip = false} = {}) => {
 
 /** The same for a list that grows by pages. `data` is all the rows so far. */
 export const usePages = (name, query) => {
+  useCatchUp(name);
   const {useInfiniteQuery} = readsSlice.endpoints[name];
   const {data, error, hasNextPage, refetch, fetchNextPage} = useInfiniteQuery(
     query,

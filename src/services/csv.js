@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {toBase64} from '~domain/base64';
 import {strToU8} from 'fflate';
 import {dayOf} from '~domain/dates';
 import {ensure} from '~domain/errors';
@@ -7,7 +7,7 @@ import {csvHeader, csvRows} from '~export/csv';
 import {makeOutboxFile, share} from './outbox';
 import {forEachPage} from './pages';
 
-const ROWS_AT_A_TIME = 400;
+const ROWS_AT_A_TIME = 200;
 
 /** Writes every document that `filter` matches, a page at a time, and shares it. */
 export const shareCsv = async (app, {filter, onProgress}) => {
@@ -21,7 +21,7 @@ export const shareCsv = async (app, {filter, onProgress}) => {
   ensure(total > 0, 'nothingToExport');
 
   const writeTo = async path => {
-    const base64 = text => fromByteArray(strToU8(text));
+    const base64 = text => toBase64(strToU8(text));
     let done = 0;
     await device.files.write(path, base64(csvHeader(csvStyle)));
     await forEachPage(

@@ -64,6 +64,20 @@ test('lines are added in a row, edited, reordered, removed and brought back', as
   await phone.seesSum('Total', '$40.00');
 });
 
+test('an empty draft that is filled in and signed shows the pad its new content', async ({
+  phone,
+}) => {
+  await phone.setUp();
+  await phone.tap('New quote');
+  await phone.tap('Save');
+  await phone.tap('Edit');
+  await phone.addClient('Dana Okafor');
+  await phone.addLine({description: 'Call-out', price: '85'});
+  await phone.tap('Save and sign');
+  await phone.tap('Sign as Dana Okafor');
+  await phone.sees('$85.00');
+});
+
 test('a description completes from earlier lines, with its kind and price', async ({
   phone,
 }) => {

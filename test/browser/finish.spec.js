@@ -1,16 +1,13 @@
 // Every screen, sheet and dialog: axe in both themes, and the layout where room is tight.
-import AxeBuilder from '@axe-core/playwright';
 import {layoutFaults} from './support/layoutFaults';
 import {expect, test} from './support/phone';
 import {LOOKS, TOURS} from './support/tours';
 
-const axeFaults = async page => {
-  const hasDialog = (await page.getByRole('dialog').count()) > 0;
-  const {violations} = await new AxeBuilder({page})
-    .include(hasDialog ? '[role=dialog]' : '#root')
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .analyze();
+const axeFaults = async () => {
+  const front = document.querySelector('[role=dialog]') ?? '#root';
+  const {violations} = await window.axe.run(front, {
+    resultTypes: ['violations'],
+  });
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
@@ -29,10 +26,13 @@ for (const [run, options] of Object.entries(RUNS)) {
 
     for (const [name, tour] of Object.entries(TOURS)) {
       test(name, async ({phone, page}) => {
+        await page.addInitScript({
+          path: require.resolve('axe-core/axe.min.js'),
+        });
         const faults = [];
         await tour(phone, async stop => {
           const found = [
-            ...(await axeFaults(page)),
+            ...(await page.evaluate(axeFaults)),
             ...(await page.evaluate(layoutFaults)),
           ];
           faults.push(...found.map(fault => `${stop}: ${fault}`));

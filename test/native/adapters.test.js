@@ -40,6 +40,15 @@ describe.each(SYSTEMS)('on %s', system => {
     ]).toEqual([null, []]);
   });
 
+  test('the statement that has gone longest unused is finalised', async () => {
+    const {all} = await device.sql.open('documents/new/test.db');
+    for (let number = 1; number <= 64; number += 1) {
+      await all(`SELECT ${number}`);
+      expect(await all('SELECT ? AS echo', [number])).toEqual([{echo: number}]);
+    }
+    expect(phone.finalised).toEqual(['SELECT 1']);
+  });
+
   test('overlapping prints take turns, and each gets its own file', async () => {
     await Promise.all([print('first'), print('second')]);
     expect(await textOf('cache/out/first.pdf')).toBe('%PDF first');

@@ -1,4 +1,4 @@
-import {fromByteArray, toByteArray} from 'base64-js';
+import {toBase64, fromBase64} from '~domain/base64';
 
 const lengthOf = parts => parts.reduce((sum, part) => sum + part.length, 0);
 
@@ -43,6 +43,11 @@ export const createDisk = (entries = [], onChange = () => {}) => {
       partsOf(path).push(bytes);
       onChange(path);
     },
+    move: (from, to) => {
+      contents.set(to, partsOf(from));
+      onChange(to);
+      disk.remove(from);
+    },
     /** Removes a file, or a folder with all that it holds. */
     remove: path =>
       [path, ...disk.paths(`${path}/`)].forEach(found => {
@@ -62,9 +67,9 @@ export const createDisk = (entries = [], onChange = () => {}) => {
 };
 
 export const createFiles = disk => ({
-  read: async (path, range) => fromByteArray(disk.get(path, range)),
-  write: async (path, base64) => disk.set(path, toByteArray(base64)),
-  append: async (path, base64) => disk.append(path, toByteArray(base64)),
+  read: async (path, range) => toBase64(disk.get(path, range)),
+  write: async (path, base64) => disk.set(path, fromBase64(base64)),
+  append: async (path, base64) => disk.append(path, fromBase64(base64)),
   size: async path => (disk.has(path) ? disk.size(path) : null),
   list: async folder => disk.list(folder),
   remove: async path => disk.remove(path),

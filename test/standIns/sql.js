@@ -1,3 +1,6 @@
+// Larger statements come in too many sizes to be worth keeping.
+const KEPT_PARAMETERS = 2000;
+
 /** Real SQLite through sql.js (`engine`), with its file on a stand-in disk. */
 export const createSql = (engine, disk) => ({
   open: async path => {
@@ -32,7 +35,11 @@ export const createSql = (engine, disk) => ({
       },
 
       run: async (text, params) => {
-        statementFor(text).run(params);
+        if (params?.length > KEPT_PARAMETERS) {
+          database.run(text, params);
+        } else {
+          statementFor(text).run(params);
+        }
         const last = statementFor('SELECT last_insert_rowid()');
         const [lastInsertRowId] = last.get([]);
         last.reset();
@@ -41,11 +48,12 @@ export const createSql = (engine, disk) => ({
 
       all: async (text, params = []) => {
         const statement = statementFor(text);
-        const names = statement.getColumnNames();
+        let names;
         const rows = [];
         try {
           statement.bind(params);
           while (statement.step()) {
+            names ??= statement.getColumnNames();
             const row = {};
             statement.get().forEach((value, at) => (row[names[at]] = value));
             rows.push(row);

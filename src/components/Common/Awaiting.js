@@ -1,22 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useLocale} from '~context/locale';
 import {useErrorText} from '~hooks/useErrorText';
+import {useIsLate} from '~hooks/useIsLate';
 import {useColors} from '~theme';
 import BlankState from './BlankState';
-
-// Most reads are done before this, and a spinner would only flicker.
-const SPINNER_DELAY_MS = 200;
 
 const Spinner = () => {
   const {t} = useLocale();
   const colors = useColors();
-  const [isLate, setIsLate] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsLate(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isLate = useIsLate();
   return (
     isLate && (
       <ActivityIndicator

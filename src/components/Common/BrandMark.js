@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {useColors} from '~theme';
 
@@ -15,4 +16,4 @@ const BrandMark = ({size}) => (
   </Svg>
 );
 
-export default BrandMark;
+export default memo(BrandMark);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text} from 'react-native';
 import {themedStyles, typography} from '~theme';
 
@@ -42,4 +43,4 @@ const useStyles = themedStyles(colors => ({
   right: {textAlign: 'right'},
 }));
 
-export default Copy;
+export default memo(Copy);

@@ -1,4 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useColors} from '~theme';
 
 /** An icon. Screen readers skip it, so its control needs words of its own. */
@@ -10,4 +11,4 @@ const Glyph = ({name, size = 22, ink = 'text'}) => {
   );
 };
 
-export default Glyph;
+export default memo(Glyph);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, useColors} from '~theme';
 import Copy from './Copy';
@@ -28,4 +29,4 @@ const styles = StyleSheet.create({
   tile: {alignItems: 'center', justifyContent: 'center'},
 });
 
-export default Tile;
+export default memo(Tile);

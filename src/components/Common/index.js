@@ -1,5 +1,6 @@
 export {default as ActionButton} from './ActionButton';
 export {default as Awaiting} from './Awaiting';
+export {default as AwaitingPage} from './AwaitingPage';
 export {default as BigAmount} from './BigAmount';
 export {default as BlankState} from './BlankState';
 export {default as BrandMark} from './BrandMark';

@@ -1,4 +1,5 @@
-import {Awaiting, Page} from '~components/Common';
+import {memo} from 'react';
+import {AwaitingPage} from '~components/Common';
 import {useRead} from '~hooks/useRead';
 
 /** Reads a document and renders `screen` with it, or says why it cannot. */
@@ -7,10 +8,8 @@ const WithDocument = ({id, screen: Screen, ...page}) => {
   return read.data && !read.error ? (
     <Screen document={read.data} />
   ) : (
-    <Page {...page} fixed>
-      <Awaiting read={read} />
-    </Page>
+    <AwaitingPage {...page} read={read} />
   );
 };
 
-export default WithDocument;
+export default memo(WithDocument);

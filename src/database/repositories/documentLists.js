@@ -8,7 +8,7 @@ import {allOf, containsAll} from '../table';
 const ROW = `
   SELECT serial, id, type, number, status, issueDate, dueOrValidDate,
     currencyCode, currencyDecimals, subtotalMinor, markupMinor, discountMinor,
-    taxMinor, totalMinor, paidAt,
+    taxMinor, totalMinor, paidAt, sourceQuoteNumber,
     coalesce(frozenClient ->> 'name',
       (SELECT name FROM clients WHERE clients.id = clientId)) AS clientName
   FROM documents`;
@@ -19,13 +19,15 @@ const matching = search => {
   if (!number) {
     return [hasWords, ...words];
   }
+  // The register knows where the sequence starts after a prefix that ends in a digit.
   return [
-    `${hasWords} OR (seq = ? AND instr(searchKey, ?))
-     OR serial = (SELECT serial FROM numbers WHERE numbers.number = ?)`,
+    `${hasWords} OR (
+      seq = (SELECT coalesce(max(seq), ?) FROM numbers WHERE numbers.number = ?)
+      AND instr(searchKey, ?))`,
     ...words,
     number.seq,
-    number.lead,
     search.trim(),
+    number.lead,
   ];
 };
 

@@ -1,7 +1,7 @@
 import {numberSearchKey} from '~domain/numbering';
 import {contentSchema, partySchema} from '~domain/schemas';
 import {fold} from '~domain/text';
-import {decoder, inserter, jsonObject} from '../table';
+import {decoder, inserter, jsonObject, toStored} from '../table';
 import {LINE_COLUMNS} from './lines';
 import {PAYMENT_COLUMNS} from './payments';
 import {SIGNATURE_COLUMNS} from './signatures';
@@ -74,7 +74,9 @@ const searchKeyOf = document => {
   const [current, frozen] = [document.client, document.frozenClient].map(
     party => fold(party?.name ?? ''),
   );
-  return `${current}\t${numberSearchKey(document)} ${frozen}`;
+  return `${current}\t${numberSearchKey(document)} ${
+    frozen === current ? '' : frozen
+  }`;
 };
 
 export default connection => {
@@ -109,10 +111,10 @@ export default connection => {
       };
       const columns = CHANGEABLE.filter(column => column in row);
       return connection.run(
-        `UPDATE documents
-         SET ${columns.map((column, index) => `${column} = ?1 ->> ${index}`)}
-         WHERE serial = ?2`,
-        [JSON.stringify(columns.map(column => row[column])), document.serial],
+        `UPDATE documents SET ${columns.map(
+          column => `${column} = ?`,
+        )} WHERE serial = ?`,
+        [...columns.map(column => toStored(row[column])), document.serial],
       );
     },
 

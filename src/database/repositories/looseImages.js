@@ -1,5 +1,3 @@
-import {IN_LIST} from '../table';
-
 export default connection => ({
   add: name => connection.run('INSERT INTO looseImages VALUES (?)', [name]),
 
@@ -14,7 +12,8 @@ export default connection => ({
     ),
 
   remove: names =>
-    connection.run(`DELETE FROM looseImages WHERE name ${IN_LIST}`, [
-      JSON.stringify(names),
-    ]),
+    connection.run(
+      'DELETE FROM looseImages WHERE name IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(names)],
+    ),
 });

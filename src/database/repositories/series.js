@@ -11,13 +11,13 @@ export default connection => ({
   /** A series with the highest sequence issued, and the next, for a year. */
   inYear: async (type, year) => {
     const [row] = await connection.all(
-      `SELECT prefix, restartsYearly,
+      `SELECT prefix, restartsYearly, coalesce(starts.seq, 1) AS start,
          coalesce(iif(restartsYearly,
-           (SELECT max(seq) FROM numbers WHERE type = ?1 AND year = ?2),
-           (SELECT max(seq) FROM numbers WHERE type = ?1)), 0) AS highestSeq,
-         coalesce((SELECT seq FROM seriesStarts
-           WHERE type = ?1 AND year = iif(restartsYearly, ?2, 0)), 1) AS start
-       FROM series WHERE type = ?1`,
+           (SELECT max(seq) FROM numbers WHERE type = s.type AND year = ?2),
+           (SELECT max(seq) FROM numbers WHERE type = s.type)), 0) AS highestSeq
+       FROM series s LEFT JOIN seriesStarts starts
+         ON starts.type = s.type AND starts.year = restartsYearly * ?2
+       WHERE s.type = ?1`,
       [type, year],
     );
     const {start, ...series} = decode(row);

@@ -19,7 +19,8 @@ import * as pro from '~services/pro';
 import {sendReminder} from '~services/reminder';
 import {saveSettings} from '~services/settings';
 import {plainError} from '../plainError';
-import {readsSlice, STORED} from './readsSlice';
+import {committed} from './commitsSlice';
+import {readDocumentsAgain} from './readsSlice';
 
 const thunksFor = (services, {changeScreens}) =>
   Object.fromEntries(
@@ -30,7 +31,8 @@ const thunksFor = (services, {changeScreens}) =>
         async (argument, {extra: app, dispatch}) => {
           const result = await service(app, argument);
           if (changeScreens) {
-            dispatch(readsSlice.util.invalidateTags(STORED));
+            await dispatch(readDocumentsAgain());
+            dispatch(committed());
           }
           return result;
         },

@@ -1,10 +1,15 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {commitsSlice} from '../reducers/commitsSlice';
 import {readsSlice} from '../reducers/readsSlice';
 import {sessionSlice, surroundingsOf} from '../reducers/sessionSlice';
 
 export const createStore = app =>
   configureStore({
-    reducer: {session: sessionSlice.reducer, reads: readsSlice.reducer},
+    reducer: {
+      session: sessionSlice.reducer,
+      reads: readsSlice.reducer,
+      commits: commitsSlice.reducer,
+    },
     preloadedState: {
       session: {
         ...sessionSlice.getInitialState(),

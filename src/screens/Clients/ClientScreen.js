@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {
   ActionButton,
-  Awaiting,
+  AwaitingPage,
   BlankState,
   IconButton,
   Page,
@@ -30,11 +30,7 @@ const ClientScreen = ({navigation, route}) => {
   const documents = usePages('documents', {clientId: id});
 
   if (!read.data || read.error) {
-    return (
-      <Page fixed>
-        <Awaiting read={read} />
-      </Page>
-    );
+    return <AwaitingPage read={read} />;
   }
   const {client, sums} = read.data;
   const {name} = client;

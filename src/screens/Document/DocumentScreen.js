@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {IconButton, MenuSheet, Page} from '~components/Common';
 import WithDocument from '~components/Document/WithDocument';
 import {useLocale} from '~context/locale';
 import {actionsFor} from '~domain/actions';
 import {useDocumentActions} from '~hooks/useDocumentActions';
+import {useIsLate} from '~hooks/useIsLate';
 import {actionLook} from './components/actionLooks';
 import ConvertSheet from './components/ConvertSheet';
 import FrontActions from './components/FrontActions';
@@ -81,8 +83,14 @@ const Detail = ({document}) => {
   );
 };
 
-const DocumentScreen = ({route}) => (
-  <WithDocument id={route.params.id} screen={Detail} />
-);
+/** Opened under the signature pad, it lets the pad render first. */
+const DocumentScreen = ({route}) => {
+  const [startsInFront] = useState(useIsFocused());
+  return (
+    (useIsLate() || startsInFront) && (
+      <WithDocument id={route.params.id} screen={Detail} />
+    )
+  );
+};
 
 export default DocumentScreen;

@@ -1,13 +1,11 @@
 import {useState} from 'react';
-import {ActionButton, Awaiting, Page} from '~components/Common';
+import {ActionButton, AwaitingPage, Page} from '~components/Common';
 import {useLocale} from '~context/locale';
-import {yearOf} from '~domain/dates';
 import {blankDraft} from '~domain/drafts';
 import {useEditor} from '~hooks/useEditor';
-import {useFields} from '~hooks/useEntryForm';
 import {useJobResult} from '~hooks/useJobResult';
-import {useRead} from '~hooks/useRead';
 import {useSession} from '~hooks/useSession';
+import {useUpcomingNumber} from '~hooks/useUpcomingNumber';
 import ClientPicker from './components/ClientPicker';
 import DetailFields from './components/DetailFields';
 import LineList from './components/LineList';
@@ -15,23 +13,21 @@ import LineSheet from './components/LineSheet';
 import LiveTotals from './components/LiveTotals';
 import PresetShelf from './components/PresetShelf';
 
+const UpcomingNumber = ({form, type}) =>
+  useLocale().t('editor.willBe', {number: useUpcomingNumber(form, type)});
+
 const Editor = ({draft, work}) => {
   const {t} = useLocale();
   const editor = useEditor({draft, work});
   const {form, items, saving, save} = editor;
-  const {type, issueDate} = useFields(form, ['type', 'issueDate']);
+  const type = form.getValues('type');
   const number = draft?.number;
-  const upcoming = useRead(
-    'upcomingNumber',
-    {type, year: yearOf(issueDate)},
-    {skip: Boolean(number)},
-  ).data;
   const isQuote = type === 'quote';
 
   return (
     <Page
       title={number ? t(`editor.edit.${type}`) : t(`new.${type}`)}
-      subtitle={number ?? t('editor.willBe', {number: upcoming?.number ?? '…'})}
+      subtitle={number ?? <UpcomingNumber form={form} type={type} />}
       summary={<LiveTotals form={form} lines={items.lines} />}
       buttons={
         <>
@@ -86,9 +82,7 @@ const StoredDraft = ({id}) => {
   return read.data ? (
     <Editor {...read.data} />
   ) : (
-    <Page title={t('actions.edit')}>
-      <Awaiting read={read} />
-    </Page>
+    <AwaitingPage title={t('actions.edit')} read={read} />
   );
 };
 

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {
-  Awaiting,
+  AwaitingPage,
   Columns,
   Copy,
   ListRow,
   Notice,
-  Page,
   Panel,
   SectionTitle,
   ToggleRow,
@@ -105,9 +104,7 @@ const NumberingScreen = () => {
   return read.data ? (
     <NumberingForm numbering={read.data} />
   ) : (
-    <Page title={t('pages.Numbering')}>
-      <Awaiting read={read} />
-    </Page>
+    <AwaitingPage title={t('pages.Numbering')} read={read} />
   );
 };
 

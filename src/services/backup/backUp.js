@@ -1,4 +1,4 @@
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '~domain/base64';
 import {strToU8} from 'fflate';
 import * as format from '~domain/backupFormat';
 import {momentOf} from '~domain/dates';
@@ -65,7 +65,7 @@ const createArchive = async ({database, device: {files}}, path) => {
           !images.has(name) && (await readIfThere(imagePath(database, name)));
         if (base64 && imageType(base64)) {
           images.add(name);
-          await add(format.imageFile(name), toByteArray(base64), {});
+          await add(format.imageFile(name), fromBase64(base64), {});
         }
       }
     },

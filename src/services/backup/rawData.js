@@ -1,4 +1,4 @@
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '~domain/base64';
 import {makeOutboxFile} from '../outbox';
 import {readVaults, vaultFolder} from '../vaults';
 import {shareZip} from './backUp';
@@ -23,7 +23,7 @@ export const shareRawData = async app => {
       const push = zip.start(file, {});
       for (let position = 0; position < size; position += PART_BYTES) {
         const length = Math.min(PART_BYTES, size - position);
-        await push(toByteArray(await files.read(source, {position, length})));
+        await push(fromBase64(await files.read(source, {position, length})));
       }
       await push(new Uint8Array(0), true);
     }

@@ -1,5 +1,5 @@
 // Checks a backup by loading all of it into an empty database.
-import {fromByteArray} from 'base64-js';
+import {toBase64} from '~domain/base64';
 import {strFromU8} from 'fflate';
 import * as format from '~domain/backupFormat';
 import {AppError, ensure, withCode} from '~domain/errors';
@@ -96,7 +96,7 @@ export const unpackInto = async (database, files, backup, onProgress) => {
     for (const name of format.imagesIn(records)) {
       const found = !images.has(name) && entry(format.imageFile(name));
       if (found) {
-        const base64 = fromByteArray(await found.read());
+        const base64 = toBase64(await found.read());
         ensure(imageType(base64), 'backupInvalid', {field: name});
         await files.write(imagePath(database, name), base64);
         images.add(name);

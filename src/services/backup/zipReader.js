@@ -1,7 +1,7 @@
 // Reads single entries of a zip file through its directory. fflate's own
 // readers do not serve here: one needs the whole file in memory, the streaming
 // one can mistake an image's bytes for a header, and neither checks checksums.
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '~domain/base64';
 import crc32 from 'crc-32';
 import {Inflate, strFromU8} from 'fflate';
 import {
@@ -121,7 +121,7 @@ export const openZip = async (files, path) => {
     const base64 = await files
       .read(path, range)
       .catch(failAs('fileUnreadable'));
-    return fieldsOf(toByteArray(base64));
+    return fieldsOf(fromBase64(base64));
   };
   ensure(
     size >= END_RECORD && (await read(0, 4)).long(0) === ENTRY_SIGNATURE,

@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {toBase64} from '~domain/base64';
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
 import {failAs} from '~domain/errors';
 
@@ -25,7 +25,7 @@ export const createZipWriter = async (files, path) => {
     }
     waiting = [];
     waitingBytes = 0;
-    return files.append(path, fromByteArray(batch)).catch(failAs('fileFailed'));
+    return files.append(path, toBase64(batch)).catch(failAs('fileFailed'));
   };
 
   await files.write(path, '');

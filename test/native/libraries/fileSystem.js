@@ -43,7 +43,6 @@ export default {
     if (isIos() && isThere(to)) {
       throw new Error('An item with the same name already exists');
     }
-    phone.disk.set(to, phone.disk.get(from));
-    phone.disk.remove(from);
+    phone.disk.move(from, to);
   },
 };

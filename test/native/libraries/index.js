@@ -18,7 +18,10 @@ const mockSqlite = {
     return {
       execAsync: connection.exec,
       closeAsync: connection.close,
-      prepareAsync: async text => ({executeAsync: executeAsync(text)}),
+      prepareAsync: async text => ({
+        executeAsync: executeAsync(text),
+        finalizeAsync: async () => phone.finalised.push(text),
+      }),
     };
   },
 };

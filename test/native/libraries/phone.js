@@ -15,6 +15,7 @@ export const newPhone = system => {
     disk: createDisk(),
     locales: [{languageCode: 'en', languageTag: 'en-US'}],
     country: 'US',
+    finalised: [],
     printing: null,
     printOutput: html => Buffer.from(`%PDF ${html}`),
     userShares: true,

@@ -39,12 +39,10 @@ const MoneyTile = ({label, icon, tone, amount, notes, elsewhere}) => {
   );
 };
 
-const MoneyTiles = ({
-  overview: {paid, pending, overdueMinor},
-  currencyCode,
-}) => {
+const MoneyTiles = ({overview}) => {
+  const {paid, pending, overdueMinor} = overview;
   const {t, format} = useLocale();
-  const money = minor => format.money(minor, {currencyCode});
+  const money = minor => format.money(minor, overview);
   return (
     <Wrap style={styles.tiles}>
       <MoneyTile

@@ -4,14 +4,13 @@ import JobFields from '~components/Document/JobFields';
 import {FormSheet, TextField} from '~components/Form';
 import {useFeedback} from '~context/feedback';
 import {useLocale} from '~context/locale';
-import {yearOf} from '~domain/dates';
 import {dateConflicts, startingDates} from '~domain/drafts';
 import {conversionSchema, fieldsOf} from '~domain/schemas';
-import {useEntryForm, useFields, useSubmit} from '~hooks/useEntryForm';
+import {useEntryForm, useSubmit} from '~hooks/useEntryForm';
 import {useJobs} from '~hooks/useJobs';
 import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useRead} from '~hooks/useRead';
 import {useSession} from '~hooks/useSession';
+import {useUpcomingNumber} from '~hooks/useUpcomingNumber';
 
 /** The invoice is born locked, so this is the one chance to fill in its fields. */
 const ConvertSheet = ({quote, onClose}) => {
@@ -31,8 +30,7 @@ const ConvertSheet = ({quote, onClose}) => {
     }),
   });
   const [submit, saving] = useSubmit(form);
-  const year = yearOf(useFields(form, ['issueDate']).issueDate);
-  const upcoming = useRead('upcomingNumber', {type: 'invoice', year}).data;
+  const upcoming = useUpcomingNumber(form, 'invoice');
 
   const convert = async values => {
     const {id, number} = await convertQuote({...values, id: quote.id});
@@ -56,7 +54,7 @@ const ConvertSheet = ({quote, onClose}) => {
       <Notice
         icon="lock-outline"
         text={t('convert.summary', {
-          number: upcoming?.number ?? '…',
+          number: upcoming,
           total: format.money(quote.totalMinor, quote),
         })}
       />

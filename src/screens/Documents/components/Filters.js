@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Chip, MenuSheet, Strip} from '~components/Common';
 import {STATUS_LOOKS} from '~components/Document/looks';
 import {useLocale} from '~context/locale';
@@ -89,4 +89,4 @@ const Filters = ({choices: {type, status, period, range}, onChoose}) => {
   );
 };
 
-export default Filters;
+export default memo(Filters);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Copy, Tappable} from '~components/Common';
 import {useLocale} from '~context/locale';
 import {radius, themedStyles} from '~theme';
@@ -30,4 +31,4 @@ const useStyles = themedStyles(colors => ({
   name: {maxWidth: 240},
 }));
 
-export default ItemChip;
+export default memo(ItemChip);

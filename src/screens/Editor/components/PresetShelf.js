@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {
   ActionButton,
@@ -13,6 +13,7 @@ import PresetRow from '~components/Preset/PresetRow';
 import {useLocale} from '~context/locale';
 import {useReveal} from '~context/reveal';
 import {usePages, useRead} from '~hooks/useRead';
+import {useSteady} from '~hooks/useSteady';
 import ItemChip from './ItemChip';
 
 const PresetPicker = ({onAdd, onClose}) => {
@@ -65,11 +66,11 @@ const PresetShelf = ({onAdd}) => {
   const [added, setAdded] = useState(0);
   const shelf = useRef(null);
   const reveal = useReveal();
-  const add = preset => {
+  const add = useSteady(preset => {
     Keyboard.dismiss();
     onAdd(preset);
     setAdded(added + 1);
-  };
+  });
 
   // Each new line pushes the shelf down, and the next tap needs it in view.
   useEffect(() => {
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
   shelf: {gap: 12},
 });
 
-export default PresetShelf;
+export default memo(PresetShelf);
