@@ -44,7 +44,7 @@ body {
   div[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
   display: flex !important;
   z-index: -1;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 .desk {

@@ -1,23 +1,26 @@
 // Hermes has no Intl.PluralRules, without which i18next guesses at plurals.
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
+import afNames from './af/names.json';
+import af from './af/text.json';
+import deNames from './de/names.json';
+import de from './de/text.json';
+import enNames from './en/names.json';
+import en from './en/text.json';
+import esNames from './es/names.json';
+import es from './es/text.json';
+import frNames from './fr/names.json';
+import fr from './fr/text.json';
+import ptNames from './pt/names.json';
+import pt from './pt/text.json';
 
-// Each language is read when it is first used.
-const LOADERS = {
-  en: () => [require('./en/text.json'), require('./en/names.json')],
-  af: () => [require('./af/text.json'), require('./af/names.json')],
-  es: () => [require('./es/text.json'), require('./es/names.json')],
-  fr: () => [require('./fr/text.json'), require('./fr/names.json')],
-  de: () => [require('./de/text.json'), require('./de/names.json')],
-  pt: () => [require('./pt/text.json'), require('./pt/names.json')],
-};
-
-const bundledFiles = {
-  type: 'backend',
-  read: (language, _, done) => {
-    const [text, names] = LOADERS[language]();
-    done(null, {...text, names});
-  },
+const resources = {
+  en: {translation: {...en, names: enNames}},
+  af: {translation: {...af, names: afNames}},
+  es: {translation: {...es, names: esNames}},
+  fr: {translation: {...fr, names: frNames}},
+  de: {translation: {...de, names: deNames}},
+  pt: {translation: {...pt, names: ptNames}},
 };
 
 // i18next would take a "{{count}}" in a client's name for its own placeholder.
@@ -30,10 +33,11 @@ const unmask = {
 };
 
 export const createTranslator = language => {
-  const translator = createInstance().use(bundledFiles).use(unmask);
+  const translator = createInstance().use(unmask);
   translator.init({
     lng: language,
-    fallbackLng: false,
+    resources,
+    fallbackLng: 'en',
     initAsync: false,
     postProcess: unmask.name,
     interpolation: {escape: value => String(value).replace(/\{/g, MASK)},

@@ -150,6 +150,13 @@ describe('restoring over newer work', () => {
     ]);
   });
 
+  test('loses neither side if the marker file goes missing', async () => {
+    await restore(business, file);
+    business.state.disk.remove('documents/vaults/use-1-2-1');
+    business = await business.relaunch();
+    expect(business.state.disk.list('documents/vaults')).toEqual(['1', '2']);
+  });
+
   test('keeps the replaced data only until the next restore', async () => {
     await restore(business, file);
     await restore(business, file);

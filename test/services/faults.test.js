@@ -19,7 +19,7 @@ import {snapshot, withoutIds} from '../support/snapshot';
 
 // docs/data-and-backup.md states these counts.
 const JOB_COUNT = 28;
-const FAULT_POINTS = 319;
+const FAULT_POINTS = 321;
 
 const PRESET = {...line(), defaultQty: '1', currencyCode: 'USD'};
 const restore = async ({app}) =>

@@ -1,9 +1,11 @@
 import {useEffect, useEffectEvent} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
   StyleSheet,
+  TextInput,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -17,13 +19,34 @@ import IconButton from './IconButton';
 import {Wrap} from './Layout';
 import Scroller from './Scroller';
 
+const WINDOW_FOCUS_MS = 150;
+
+/** Android focuses a field before the sheet's window can raise the keyboard for it. */
+const raiseKeyboard = () =>
+  setTimeout(() => {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (input && !Keyboard.isVisible()) {
+      input.blur();
+      input.focus();
+    }
+  }, WINDOW_FOCUS_MS);
+
 /**
  * The app's one sheet, shown while it is rendered. A `tall` one holds its own list.
  *
  * iOS cannot present a system picker or share sheet until this one is gone. Set
  * `whenGone` to a function: the sheet closes, and then calls it.
  */
-const Sheet = ({title, action, buttons, tall, whenGone, onClose, children}) => {
+const Sheet = ({
+  title,
+  action,
+  buttons,
+  tall,
+  hasFields,
+  whenGone,
+  onClose,
+  children,
+}) => {
   const styles = useStyles();
   const {t} = useLocale();
   const {top} = useSafeAreaInsets();
@@ -46,6 +69,9 @@ const Sheet = ({title, action, buttons, tall, whenGone, onClose, children}) => {
       aria-label={title}
       visible={!isGoing}
       onDismiss={reportsDismissal ? whenGone : undefined}
+      onShow={
+        hasFields && Platform.OS === 'android' ? raiseKeyboard : undefined
+      }
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View

@@ -13,7 +13,7 @@ const FormSheet = ({form, onClose, ...sheet}) => {
       onClose();
     }
   };
-  return <Sheet {...sheet} onClose={() => run(close, false)} />;
+  return <Sheet {...sheet} hasFields onClose={() => run(close, false)} />;
 };
 
 export default FormSheet;

@@ -4,6 +4,7 @@ import {textHeight, widest} from './measure';
 import {CELL_PADDING, SECTION_GAP, TEXT} from './page';
 
 const ROW_EXTRA = 2 * CELL_PADDING.y + 1;
+const LEAST_WIDTHS = [0, 80, 40, 84, 84];
 export const UNTAXED_MARK = '*';
 
 export const isUntaxed = (line, document) =>
@@ -37,7 +38,10 @@ export const itemBoxes = (document, context) => {
   const widths = [1, 2, 3, 4].map(column => {
     const cells = rows.map(row => row[column]);
     const head = widest([heads[column]], TEXT.strong);
-    return Math.max(head, widest(cells, TEXT.body)) + CELL_PADDING.x;
+    return (
+      Math.max(LEAST_WIDTHS[column], head, widest(cells, TEXT.body)) +
+      CELL_PADDING.x
+    );
   });
   const descriptionWidth = widths.reduce(
     (left, width) => left - width,

@@ -7,7 +7,7 @@
 const keptTogether = boxes => {
   const runs = [];
   boxes.forEach((box, index) => {
-    if (boxes[index - 1]?.keepWithNext) {
+    if (box.keepWithPrevious || boxes[index - 1]?.keepWithNext) {
       runs[runs.length - 1].push(box);
     } else {
       runs.push([box]);

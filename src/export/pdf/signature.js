@@ -26,5 +26,6 @@ export const signatureBox = (document, {t, format, width}) => {
         ),
       ])
     : textBox(t('pdf.signHere'), 'small muted', width);
-  return section([slot, spaced([caption])]);
+  // A signature alone on a page could belong to anything.
+  return {...section([slot, spaced([caption])]), keepWithPrevious: true};
 };

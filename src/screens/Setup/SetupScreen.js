@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IdentityFields from '~components/Business/IdentityFields';
 import MarkupDisplayField from '~components/Business/MarkupDisplayField';
@@ -77,6 +77,13 @@ const SetupScreen = ({navigation}) => {
     values: {name: '', currencyCode, locale, markupIncluded: false},
   });
   const [submit, saving] = useSubmit(form);
+
+  // Nothing is saved yet, so a change of the phone's region still counts.
+  const {setValue} = form;
+  useEffect(() => {
+    setValue('currencyCode', currencyCode);
+    setValue('locale', locale);
+  }, [setValue, currencyCode, locale]);
 
   const save = () =>
     submit(

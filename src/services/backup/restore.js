@@ -3,7 +3,13 @@ import {ensure, failAs, ignore, withCode} from '~domain/errors';
 import {readSession} from '../launch';
 import {makeOutboxFile} from '../outbox';
 import {forEachPage} from '../pages';
-import {markVaultInUse, readVaults, sweepVaults, vaultFolder} from '../vaults';
+import {
+  markVaultInUse,
+  readVaults,
+  reserveVault,
+  sweepVaults,
+  vaultFolder,
+} from '../vaults';
 import {openBackup, unpackInto} from './unpack';
 import {ensureWithinLimits} from './zipReader';
 
@@ -41,7 +47,7 @@ const stage = (app, path, onProgress) =>
     const backup = await openBackup(device.files, path).catch(
       failAs('fileUnreadable'),
     );
-    const {unused: vault} = await readVaults(app);
+    const vault = await reserveVault(app);
     return withSpare(app, vault, async spare => {
       await unpackInto(spare, device.files, backup, onProgress);
       return {
