@@ -2,7 +2,7 @@
 // those folders are. Contents are base64, as the native side takes them.
 import * as fs from '@dr.pogodin/react-native-fs';
 
-export const absolutePath = path =>
+const absolutePath = path =>
   path.replace(/^(documents|cache)/, root =>
     root === 'cache' ? fs.CachesDirectoryPath : fs.DocumentDirectoryPath,
   );

@@ -1,4 +1,4 @@
-export const PRICE = '$29.99';
+const PRICE = '$29.99';
 export const STORE_BEHAVIOURS = [
   'succeed',
   'cancel',

@@ -69,14 +69,13 @@ const decode = row => {
   return document;
 };
 
-// Today's client name stands before a tab, where `moveToClient` can replace it.
+// Today's client name stands after a tab, where `moveToClient` can replace it.
 const searchKeyOf = document => {
   const [current, frozen] = [document.client, document.frozenClient].map(
     party => fold(party?.name ?? ''),
   );
-  return `${current}\t${numberSearchKey(document)} ${
-    frozen === current ? '' : frozen
-  }`;
+  const other = current === frozen ? '' : current;
+  return `${numberSearchKey(document)} ${frozen}\t${other}`;
 };
 
 export default connection => {
@@ -122,7 +121,7 @@ export default connection => {
     moveToClient: (fromId, client) =>
       connection.run(
         `UPDATE documents SET clientId = ?,
-           searchKey = ? || substr(searchKey, instr(searchKey, char(9)))
+           searchKey = substr(searchKey, 1, instr(searchKey, char(9))) || ?
          WHERE clientId = ?`,
         [client.id, fold(client.name), fromId],
       ),

@@ -3,7 +3,6 @@ import {
   Awaiting,
   BlankState,
   ListRow,
-  Meter,
   Notice,
   Page,
   Panel,
@@ -37,11 +36,7 @@ const BackupScreen = ({navigation}) => {
   return (
     <Page
       title={t('pages.Backup')}
-      summary={
-        progress !== null && (
-          <Meter label={t('pages.Backup')} fraction={progress} />
-        )
-      }
+      progress={progress}
       buttons={
         <ActionButton
           icon="tray-arrow-up"

@@ -2,7 +2,6 @@ import {
   ActionButton,
   BlankState,
   ListRow,
-  Meter,
   Notice,
   Page,
   Panel,
@@ -65,11 +64,7 @@ const RestoreScreen = () => {
   return (
     <Page
       title={t('restore.title')}
-      summary={
-        progress !== null && (
-          <Meter label={t('restore.title')} fraction={progress} />
-        )
-      }
+      progress={progress}
       buttons={
         <ActionButton
           label={plan ? t('restore.apply') : t('restore.choose')}

@@ -188,7 +188,7 @@ const settings = async (phone, visit) => {
 };
 
 /** Overwrites the database that the preview has stored. */
-export const spoilDatabase = page =>
+const spoilDatabase = page =>
   page.evaluate(
     () =>
       new Promise(resolve => {
