@@ -32,7 +32,8 @@ export const useCatchUp = name => {
     });
     const stopListening = navigation.addListener('focus', catchUp);
     return () => {
-      clearTimeout(timer);
+      // Or a screen that takes this one's place would inherit the old data.
+      catchUp();
       stopWatching();
       stopListening();
     };

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {Copy, Glyph, Tappable} from '~components/Common';
 import {useLocale} from '~context/locale';
@@ -9,11 +10,25 @@ const ICONS = {
   Clients: 'account-group',
   Settings: 'cog',
 };
+const PRELOAD_GAP_MS = 1500;
 
 /** Like the systems' own tab bars, it keeps its labels at one size. */
 const TabStrip = ({state, navigation, insets}) => {
   const styles = useStyles();
   const {t} = useLocale();
+
+  // The other tabs are built one by one after launch, so that none opens slowly.
+  useEffect(() => {
+    const preload = index => {
+      const {name, params} = navigation.getState().routes[index];
+      navigation.preload(name, params);
+    };
+    const timers = [1, 2, 3].map(index =>
+      setTimeout(preload, index * PRELOAD_GAP_MS, index),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+
   return (
     <View style={[styles.strip, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>

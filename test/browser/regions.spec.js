@@ -97,12 +97,7 @@ for (const timezoneId of [
   });
 }
 
-test('a new currency reaches new documents only', async ({phone}) => {
-  await phone.setUp({tax: '10'});
-  await phone.writeQuote();
-  await phone.tap('Save');
-  await phone.sees('Draft');
-  await phone.back();
+const switchToYen = async phone => {
   await phone.tab('Settings');
   await phone.row('Currency and region');
   await phone.row('Currency,');
@@ -110,6 +105,28 @@ test('a new currency reaches new documents only', async ({phone}) => {
   await phone.choose('JPY');
   await phone.tap('Save');
   await phone.tab('Dashboard');
+};
+
+test('a preset in another currency adds its line and asks for the price', async ({
+  phone,
+}) => {
+  await phone.openSample();
+  await switchToYen(phone);
+  await phone.tap('New quote');
+  await phone.row('12/2 cable');
+  await phone.sees('Enter this preset’s price in JPY');
+  await phone.fill('Unit price', '150');
+  await phone.tap('Add');
+  await phone.sees('Materials · 25 × ¥150');
+});
+
+test('a new currency reaches new documents only', async ({phone}) => {
+  await phone.setUp({tax: '10'});
+  await phone.writeQuote();
+  await phone.tap('Save');
+  await phone.sees('Draft');
+  await phone.back();
+  await switchToYen(phone);
   await phone.row('QT-0001');
   await phone.tap('Edit');
   await phone.tap('Save');

@@ -1,6 +1,8 @@
 // Behaviour that a browser cannot show: the back button, the app's state, a crash.
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, AppState, BackHandler, Platform} from 'react-native';
+import {newId} from '~domain/ids';
+import {saveClient} from '~services/clients';
 import {openBusiness} from '../support/business';
 import {renderApp} from '../support/renderApp';
 import {fill, pause, sees, tap, touchPad} from '../support/screens';
@@ -84,6 +86,30 @@ test('a field’s error and a saved state are announced', async () => {
   expect(
     AccessibilityInfo.announceForAccessibility.mock.calls.slice(-2),
   ).toEqual([['Fill this in'], ['Saved']]);
+});
+
+test('a client is called or emailed in one tap, and denied photo access leads to settings', async () => {
+  const opened = [];
+  await saveClient(business.app, {
+    id: newId(),
+    name: 'Dana',
+    phone: '555 0117',
+    email: 'd@x.example',
+  });
+  await renderApp(business, {
+    openLink: async url => opened.push(url),
+    openSettings: async () => opened.push('settings'),
+    pickLogo: () => Promise.reject({code: 'photoAccessDenied'}),
+  });
+  await tap('Clients', 'tab');
+  for (const name of [/Dana/, 'Call', 'Email', 'Back']) {
+    await tap(name);
+  }
+  await tap('Settings', 'tab');
+  for (const name of [/Business profile/, 'Add logo', 'Open settings']) {
+    await tap(name);
+  }
+  expect(opened).toEqual(['tel:5550117', 'mailto:d@x.example', 'settings']);
 });
 
 test('a tap on the pad is a dot, and counts as a stroke', async () => {

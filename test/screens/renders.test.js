@@ -1,10 +1,19 @@
 // What renders again on a keystroke or a touch. A row that renders works out its
 // text, and a stroke that renders builds its path, so those calls are counted.
+import {screen} from '@testing-library/react-native';
 import {lineText} from '~components/Document/lineText';
 import {strokePath} from '~domain/ink';
 import {line, openBusiness} from '../support/business';
 import {renderApp} from '../support/renderApp';
-import {drawStroke, fill, pause, sees, tap, touchPad} from '../support/screens';
+import {
+  drawStroke,
+  fill,
+  pause,
+  sees,
+  tap,
+  touchPad,
+  until,
+} from '../support/screens';
 
 jest.mock('../../src/components/Document/lineText', () => ({
   lineText: jest.fn(
@@ -44,6 +53,25 @@ test('no keystroke in the editor renders a row, and editing a line renders only 
   await tap('Done');
   await sees('$3,410.00');
   expect(lineText).toHaveBeenCalledTimes(1);
+});
+
+test('a slow search never overwrites a newer one', async () => {
+  const business = await openBusiness();
+  await business.draft({clientName: 'Ada'});
+  await business.draft({clientName: 'Luis'});
+  await renderApp(business);
+  await tap('Clients', 'tab');
+  business.state.around = async (_, [, params], proceed) => {
+    await new Promise(resolve =>
+      setTimeout(resolve, params?.includes('ada') ? 100 : 0),
+    );
+    return proceed();
+  };
+  await fill('Search clients', 'Ada');
+  await fill('Search clients', 'Luis');
+  await pause(200);
+  await until(() => expect(screen.queryByText('Ada')).toBeNull());
+  expect(screen.getByText('Luis')).toBeVisible();
 });
 
 test('a point of a signature renders only the stroke under the finger', async () => {

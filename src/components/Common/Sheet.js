@@ -81,7 +81,7 @@ const Sheet = ({
         />
         <Arrival
           offset={48}
-          style={[styles.sheet, tall && styles.tall, {marginTop: top + 24}]}>
+          style={[styles.sheet, tall && styles.tall, {marginTop: top + 14}]}>
           <View style={styles.handle} />
           <View style={styles.head}>
             <Wrap style={styles.title}>

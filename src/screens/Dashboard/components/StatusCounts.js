@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   panel: {gap: 0, paddingVertical: 8},
   counts: {gap: 0, marginHorizontal: -10},
   count: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 4},
-  third: {minWidth: '33%'},
+  third: {minWidth: '30%'},
   usage: {alignItems: 'center', columnGap: 10, rowGap: 0, marginBottom: -6},
   meter: {flexGrow: 1, minWidth: 32},
 });
