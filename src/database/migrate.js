@@ -21,5 +21,7 @@ export const migrate = async (connection, migrations) => {
     });
   }
   // 16 MB of cache holds the search index of 100,000 documents.
-  await connection.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
+  await connection.exec(
+    'PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY',
+  );
 };

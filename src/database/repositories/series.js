@@ -10,18 +10,24 @@ export default connection => ({
 
   /** A series with the highest sequence issued, and the next, for a year. */
   inYear: async (type, year) => {
+    // With bare parameters in the two max() queries, SQLite recompiles on each run.
     const [row] = await connection.all(
-      `SELECT prefix, restartsYearly, coalesce(starts.seq, 1) AS start,
-         coalesce(iif(restartsYearly,
-           (SELECT max(seq) FROM numbers WHERE type = s.type AND year = ?2),
-           (SELECT max(seq) FROM numbers WHERE type = s.type)), 0) AS highestSeq
-       FROM series s LEFT JOIN seriesStarts starts
-         ON starts.type = s.type AND starts.year = restartsYearly * ?2
-       WHERE s.type = ?1`,
+      `SELECT prefix, restartsYearly,
+         (SELECT max(seq) FROM numbers WHERE type = ?1 || '') AS ever,
+         (SELECT max(seq) FROM numbers
+           WHERE type = ?1 || '' AND year = ?2 + 0) AS inYear,
+         (SELECT seq FROM seriesStarts
+           WHERE type = ?1 AND year = restartsYearly * ?2) AS start
+       FROM series WHERE type = ?1`,
       [type, year],
     );
-    const {start, ...series} = decode(row);
-    return {...series, nextSeq: Math.max(start, series.highestSeq + 1)};
+    const {ever, inYear, start, ...series} = decode(row);
+    const highestSeq = (series.restartsYearly ? inYear : ever) ?? 0;
+    return {
+      ...series,
+      highestSeq,
+      nextSeq: Math.max(start ?? 1, highestSeq + 1),
+    };
   },
 
   save: inserter(
