@@ -40,10 +40,9 @@ body {
 }
 
 /* A covered screen keeps its layout and scroll position, as it does on a phone. */
-#root
-  div[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  z-index: -1;
   visibility: hidden;
 }
 

@@ -48,7 +48,7 @@ const RowList = ({read, query, renderRow, header, empty}) => {
         read.data && !read.error ? empty : <Awaiting read={read} />
       }
       onEndReached={read.loadMore}
-      initialNumToRender={9}
+      initialNumToRender={12}
       maxToRenderPerBatch={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
