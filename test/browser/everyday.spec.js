@@ -8,7 +8,10 @@ test('the list pages as it scrolls, and keeps its place on return', async ({
   await phone.openSample(300);
   await phone.tab('Documents');
   const deep = page.getByRole('button', {name: /INV-0085/});
-  await page.mouse.move(200, 500);
+  await page
+    .getByRole('button', {name: /(INV|QT)-/})
+    .nth(3)
+    .hover();
   await expect(async () => {
     await page.mouse.wheel(0, 900);
     await expect(deep).toBeAttached({timeout: 150});

@@ -13,21 +13,24 @@ const ROW = `
       (SELECT name FROM clients WHERE clients.id = clientId)) AS clientName
   FROM documents`;
 
-const matching = search => {
+const NEWEST_FIRST = 'ORDER BY issueDate DESC, serial DESC';
+
+const matching = async (connection, search) => {
   const [hasWords, ...words] = containsAll('searchKey', searchWords(search));
-  const number = readNumberSearch(search);
-  if (!number) {
+  const typed = readNumberSearch(search);
+  if (!typed) {
     return [hasWords, ...words];
   }
-  // The register knows where the sequence starts after a prefix that ends in a digit.
+  // Only the register knows where the sequence starts after a prefix such as "2027".
+  const [{seq} = typed] = await connection.all(
+    'SELECT seq FROM numbers WHERE number = ?',
+    [search.trim()],
+  );
   return [
-    `${hasWords} OR (
-      seq = (SELECT coalesce(max(seq), ?) FROM numbers WHERE numbers.number = ?)
-      AND instr(searchKey, ?))`,
+    `${hasWords} OR (seq = ? AND instr(searchKey, ?))`,
     ...words,
-    number.seq,
-    search.trim(),
-    number.lead,
+    seq,
+    typed.lead,
   ];
 };
 
@@ -48,7 +51,7 @@ const indexFor = ({clientId, status, search}) => {
   return status && !search ? 'documentsByStatus' : 'documentsByDate';
 };
 
-const source = filter => {
+const source = async (connection, filter) => {
   const {clientId, type, status, today, from, to, search, after} = filter;
   const [where, ...params] = allOf([
     clientId && ['clientId = ?', clientId],
@@ -57,24 +60,25 @@ const source = filter => {
     from && ['issueDate >= ?', from],
     to && !after && ['issueDate <= ?', to],
     after && ['(issueDate, serial) < (?, ?)', after.issueDate, after.serial],
-    search && matching(search),
+    search && (await matching(connection, search)),
   ]);
-  return [`INDEXED BY ${indexFor(filter)} WHERE ${where}`, params];
+  return [`documents INDEXED BY ${indexFor(filter)} WHERE ${where}`, params];
 };
 
 export default connection => ({
-  page: filter => {
-    const [sql, params] = source(filter);
+  page: async filter => {
+    const [from, params] = await source(connection, filter);
     return connection.all(
-      `${ROW} ${sql} ORDER BY issueDate DESC, serial DESC LIMIT ?`,
+      `${ROW} WHERE serial IN (SELECT serial FROM ${from} ${NEWEST_FIRST} LIMIT ?)
+       ${NEWEST_FIRST}`,
       [...params, filter.limit],
     );
   },
 
   count: async filter => {
-    const [sql, params] = source(filter);
+    const [from, params] = await source(connection, filter);
     const [{count}] = await connection.all(
-      `SELECT count(*) AS count FROM documents ${sql}`,
+      `SELECT count(*) AS count FROM ${from}`,
       params,
     );
     return count;
