@@ -29,9 +29,11 @@ export const createBilling = () => {
   let listening = false;
   let buying = null;
   let notifyChange = null;
+  let purchasesSeen = 0;
 
   const listen = () => {
     store.purchaseUpdatedListener(purchase => {
+      purchasesSeen += 1;
       if (isOurs(purchase) && buying) {
         buying.resolve(purchase);
       } else if (isOurs(purchase)) {
@@ -65,6 +67,7 @@ export const createBilling = () => {
   };
 
   const fetchOwnership = async () => {
+    const [seenBefore, wasBuying] = [purchasesSeen, buying];
     const ours = (await store.getAvailablePurchases()).filter(isOurs);
     const answers = ours.map(answerFor);
     if (answers.length > 0) {
@@ -72,7 +75,9 @@ export const createBilling = () => {
     }
     // Offline, iOS may list nothing. That counts only if the store can be reached.
     await fetchPrice();
-    return {status: 'none'};
+    // The store's sheet closing starts a check, whose list may predate the purchase.
+    const isOutdated = wasBuying || purchasesSeen > seenBefore;
+    return {status: isOutdated ? 'pending' : 'none'};
   };
 
   const requestPurchase = () =>

@@ -20,8 +20,13 @@ export const makeOutboxFile = async ({device}, {name, errorCode}, make) => {
 };
 
 /** Resolves to 'shared', 'cancelled' or, where the system cannot tell, 'unknown'. */
-export const share = ({device}, item) =>
-  device.share(item).catch(failAs('shareFailed'));
+export const share = async ({device}, item) => {
+  const outcome = await device.share(item).catch(failAs('shareFailed'));
+  if (outcome === 'cancelled' && item.path) {
+    await device.files.remove(item.path).catch(ignore);
+  }
+  return outcome;
+};
 
 export const sweepOutbox = async ({device: {clock, files}}) => {
   for (const folder of await files.list(OUTBOX)) {

@@ -52,6 +52,12 @@ describe.each(SYSTEMS)('on %s', system => {
     },
   );
 
+  test('a check that overlaps a purchase never says that there is none', async () => {
+    const check = billing.currentEntitlement();
+    phone.store.beforePrice = () => phone.store.onPurchase(purchaseOf());
+    expect(await check).toEqual({status: 'pending'});
+  });
+
   test('no purchase is a definite answer only while the store can be reached', async () => {
     expect(await billing.currentEntitlement()).toEqual({status: 'none'});
     phone.store.isOnline = false;

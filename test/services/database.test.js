@@ -95,6 +95,12 @@ test('a shared file is swept at a launch after a day, not sooner', async () => {
   expect(business.state.disk.paths('cache')).toEqual([]);
 });
 
+test('a cancelled share leaves no file', async () => {
+  business.state.shareOutcome = 'cancelled';
+  await sharePdf(business.app, (await business.list())[0].id);
+  expect(business.state.disk.paths('cache')).toEqual([]);
+});
+
 test('a sweep during a signing takes nothing that the signing needs', async () => {
   const {id} = await business.draft();
   await Promise.all([

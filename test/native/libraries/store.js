@@ -21,7 +21,8 @@ export default {
   purchaseErrorListener: listener => (phone.store.onError = listener),
 
   fetchProducts: async ({skus: [id]}) => {
-    const {isOnline, price} = phone.store;
+    const {isOnline, price, beforePrice} = phone.store;
+    beforePrice?.();
     if (!isOnline) {
       fail('query-product');
     }
