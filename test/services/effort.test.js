@@ -71,6 +71,10 @@ test('no job on a document, and no part of the Dashboard, scans a growing table'
   const small =
     /json_each|settings|entitlement|backupState|tallies|letterheads|CONSTANT|subquery|SCAN i\b/;
   expect(plans.length).toBeGreaterThan(20);
+  // Nearly all rows share one currency, so a search by that alone is a scan too.
+  expect(plans.filter(step => step.endsWith('(currencyCode=?)'))).toEqual([
+    'SEARCH usedItems USING COVERING INDEX usedItemsByUses (currencyCode=?)',
+  ]);
   expect(
     plans.filter(step => step.startsWith('SCAN') && !small.test(step)),
   ).toEqual([]);

@@ -5,6 +5,7 @@ import {containsAll, inserter, updating} from '../table';
 
 export const LINE_COLUMNS = Object.keys(lineSchema.entries);
 const ITEM = ['description', 'kind', 'unitPriceMinor'];
+const ADD_USES = 'uses = uses + excluded.uses';
 // Completion reads this many rows at most, however long the history is.
 const FAVOURITES = 200;
 const SAME_START = 20;
@@ -36,12 +37,15 @@ export default connection => {
     'position',
     ...LINE_COLUMNS,
   ]);
-  const countUses = inserter(
-    connection,
-    'usedItems',
-    ['currencyCode', 'searchKey', 'uses', ...ITEM],
-    `${updating(ITEM)}, uses = uses + excluded.uses`,
-  );
+  const upsertItems = onConflict =>
+    inserter(
+      connection,
+      'usedItems',
+      ['currencyCode', 'searchKey', 'uses', ...ITEM],
+      onConflict,
+    );
+  const countUses = upsertItems(`${updating(ITEM)}, ${ADD_USES}`);
+  const uncountUses = upsertItems(`ON CONFLICT DO UPDATE SET ${ADD_USES}`);
 
   return {
     addFor: async documents => {
@@ -59,15 +63,8 @@ export default connection => {
 
     /** Takes a document's lines out of the descriptions in use. */
     forget: document =>
-      connection.run(
-        `UPDATE usedItems SET uses = uses - (value ->> 1) FROM json_each(?)
-         WHERE currencyCode = ? AND searchKey = value ->> 0`,
-        [
-          JSON.stringify(
-            itemsIn([document]).map(item => [item.searchKey, item.uses]),
-          ),
-          document.currencyCode,
-        ],
+      uncountUses(
+        itemsIn([document]).map(item => ({...item, uses: -item.uses})),
       ),
 
     removeFor: draft =>

@@ -21,15 +21,14 @@ const parseJson = (bytes, code) => {
  * Entries by their name beside the manifest, which lies in a folder if someone
  * has unpacked the backup and zipped it again. Names are only ever looked up.
  */
-const entriesBesideManifest = entries => {
-  const pathOf = entry => entry.name.replace(/\\/g, '/');
-  const manifest = entries.find(
-    entry => pathOf(entry).split('/').pop() === format.MANIFEST_FILE,
-  );
+const entriesBesideManifest = ({names, entry}) => {
+  const {MANIFEST_FILE} = format;
+  const manifest = entry(MANIFEST_FILE)
+    ? MANIFEST_FILE
+    : names.find(name => name.endsWith(`/${MANIFEST_FILE}`));
   ensure(manifest, 'notABackup');
-  const folder = pathOf(manifest).slice(0, -format.MANIFEST_FILE.length);
-  const byPath = new Map(entries.map(entry => [pathOf(entry), entry]));
-  return name => byPath.get(folder + name);
+  const folder = manifest.slice(0, -MANIFEST_FILE.length);
+  return name => entry(folder + name);
 };
 
 /** Reads no more than the directory and the manifest, so it refuses quickly. */

@@ -20,7 +20,7 @@ const END_RECORD = 22;
 const MAX_COMMENT = 0xffff;
 // Room for an entry's name and extra fields, so that one read fetches it whole.
 const HEADER_SLACK = 2048;
-const DIRECTORY_WINDOW = 256 * 1024;
+const DIRECTORY_WINDOW = 64 * 1024;
 const INFLATE_STEP = 8 * 1024;
 const STORED = 0;
 
@@ -54,27 +54,33 @@ const findDirectory = async (read, size) => {
 };
 
 const readDirectory = async (read, {count, start}) => {
-  const entries = [];
+  const entries = new Map();
+  const sizes = {entries: 0, bytes: 0, largest: 0};
   let position = start;
-  while (entries.length < count) {
+  while (sizes.entries < count) {
     const {bytes, short, long, checksum} = await read(
       position,
       DIRECTORY_WINDOW + HEADER_SLACK,
     );
     let at = 0;
-    while (entries.length < count && at < DIRECTORY_WINDOW) {
+    while (sizes.entries < count && at < DIRECTORY_WINDOW) {
       const nameStart = at + DIRECTORY_HEADER;
       const nameEnd = nameStart + short(at + 28);
-      entries.push({
-        name: strFromU8(bytes.subarray(nameStart, nameEnd), true),
+      const name = strFromU8(bytes.subarray(nameStart, nameEnd), true);
+      const entry = {
         isStored: short(at + 10) === STORED,
         checksum: checksum(at + 16),
         packedSize: long(at + 20),
         size: long(at + 24),
         offset: long(at + 42),
-      });
+      };
+      entries.set(name.replace(/\\/g, '/'), entry);
+      sizes.entries += 1;
+      sizes.bytes += entry.size;
+      sizes.largest = Math.max(sizes.largest, entry.size, entry.packedSize);
       at = nameEnd + short(at + 30) + short(at + 32);
     }
+    ensureWithinLimits(sizes);
     position += at;
   }
   return entries;
@@ -112,7 +118,7 @@ const readEntry = async (read, entry) => {
 
 const asDamage = failAs('backupDamaged');
 
-/** Returns the entries, each `{name, read}`, once their sizes are within limits. */
+/** Returns the entries' `names`, and `entry(name)`, which has `read` if it exists. */
 export const openZip = async (files, path) => {
   const size = await files.size(path);
   const read = async (position, length) => {
@@ -129,14 +135,11 @@ export const openZip = async (files, path) => {
   );
   const directory = await findDirectory(read, size);
   const entries = await readDirectory(read, directory).catch(asDamage);
-  const sizes = entries.map(entry => Math.max(entry.size, entry.packedSize));
-  ensureWithinLimits({
-    entries: entries.length,
-    bytes: sizes.reduce((sum, next) => sum + next, 0),
-    largest: sizes.reduce((most, next) => Math.max(most, next), 0),
-  });
-  return entries.map(entry => ({
-    name: entry.name,
-    read: () => readEntry(read, entry).catch(asDamage),
-  }));
+  return {
+    names: [...entries.keys()],
+    entry: name =>
+      entries.has(name) && {
+        read: () => readEntry(read, entries.get(name)).catch(asDamage),
+      },
+  };
 };

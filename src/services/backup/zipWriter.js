@@ -2,7 +2,8 @@ import {toBase64} from '~domain/base64';
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
 import {failAs} from '~domain/errors';
 
-const FLUSH_BYTES = 192 * 1024;
+const FLUSH_BYTES = 128 * 1024;
+const WRITE_BYTES = 192 * 1024;
 
 /** Writes a zip file as it grows. At most one small batch waits in memory. */
 export const createZipWriter = async (files, path) => {
@@ -16,7 +17,7 @@ export const createZipWriter = async (files, path) => {
     waitingBytes += chunk.length;
   });
 
-  const flush = () => {
+  const flush = async () => {
     const batch = new Uint8Array(waitingBytes);
     let offset = 0;
     for (const chunk of waiting) {
@@ -25,7 +26,10 @@ export const createZipWriter = async (files, path) => {
     }
     waiting = [];
     waitingBytes = 0;
-    return files.append(path, toBase64(batch)).catch(failAs('fileFailed'));
+    for (let at = 0; at < batch.length; at += WRITE_BYTES) {
+      const part = toBase64(batch.subarray(at, at + WRITE_BYTES));
+      await files.append(path, part).catch(failAs('fileFailed'));
+    }
   };
 
   await files.write(path, '');
