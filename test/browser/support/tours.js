@@ -1,4 +1,4 @@
-// Walks that together reach every screen, sheet and dialog, in any language.
+// Walks that go through the screens, sheets and dialogs, in any language.
 // Each calls `visit(name)` wherever there is something to look at.
 const LONG_NAME =
   'Wohnungseigentümergemeinschaft Bürgermeister-Smidt-Straße 112–118, vertreten durch die Hausverwaltung';
@@ -51,10 +51,10 @@ const quoting = async (phone, visit) => {
   await visit('editor-client-search');
   await phone.row('Dana Okafor');
   await phone.row('Electrician');
-  await phone.row('GFCI');
+  await phone.row('12/2 cable');
   await phone.tap(t('presets.addFrom'));
   await visit('preset-picker');
-  await phone.row('12/2 cable');
+  await phone.row('GFCI');
   await visit('editor');
   await phone.tap(t('line.add'));
   await phone.fill(t('fields.description'), 'Out');
@@ -73,6 +73,7 @@ const quoting = async (phone, visit) => {
   await phone.row(`${t('fields.endDate.quote')},`);
   await visit('date-picker');
   await phone.tap(t('common.done'));
+  await phone.tap(t('editor.resetRates'));
   await phone.choose(t('markup.included'));
   await phone.tap(t('editor.saveAndSign'));
   await phone.draw();
@@ -123,6 +124,16 @@ const invoicing = async (phone, visit) => {
   await phone.sees(t('revision.keep'));
   await visit('revise-question');
   await phone.tap(t('common.cancel'));
+  await phone.menu(t('actions.decline'));
+  await visit('decline-question');
+  await phone.tap(t('common.cancel'));
+  await phone.back();
+  await phone.row('QT-0004');
+  await phone.control('shareOutcome', 'unknown');
+  await phone.tap(t('actions.share'));
+  await phone.sees(t('share.locks'));
+  await visit('sent-question');
+  await phone.tap(t('common.notYet'));
   await phone.back();
   await phone.tap(t('fields.status'));
   await visit('status-filter');
@@ -228,6 +239,11 @@ const recovery = async (phone, visit) => {
   await phone.tap(t('restore.apply'));
   await phone.sees(t('restore.done'));
   await visit('restored');
+  await phone.tap(t('common.done'));
+  await phone.tab('Settings');
+  await phone.row(new RegExp(`^${t('pages.Backup')}`));
+  await phone.row(t('backup.reverse.undo'));
+  await visit('undo-question');
 };
 
 const extremes = async (phone, visit) => {
