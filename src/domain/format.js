@@ -4,6 +4,12 @@ import {formatAmount, formatMoney} from './money';
 import {splitLocale} from './region';
 import {RATE_DECIMALS} from './totals';
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]|\u200f/;
+
+/** Keeps an Arabic or Hebrew number from reordering the text around it. */
+const isolated = text =>
+  RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+
 /**
  * How the screens and the PDF print values. Numbers follow the profile's
  * locale. Dates follow the interface language with the profile's region.
@@ -25,16 +31,12 @@ export const createFormat = ({locale, language}) => {
   const day = value => printDate(`${value}T12:00:00`, {dateStyle: 'medium'});
 
   return {
-    money: (minor, owner) =>
-      formatMoney(minor, {
-        locale,
-        currencyCode: owner.currencyCode,
-        decimals: owner.currencyDecimals,
-      }),
+    money: (minor, {currencyCode, currencyDecimals: decimals}) =>
+      isolated(formatMoney(minor, {locale, currencyCode, decimals})),
     amount: (text, {currencyCode}) =>
-      formatAmount(text, {locale, currencyCode}),
-    number: value => printNumber(Number(value), 'decimal'),
-    percent: pct => printNumber(Number(`${pct}e-2`), 'percent'),
+      isolated(formatAmount(text, {locale, currencyCode})),
+    number: value => isolated(printNumber(Number(value), 'decimal')),
+    percent: pct => isolated(printNumber(Number(`${pct}e-2`), 'percent')),
     day,
     shortDay: (value, today) =>
       yearOf(value) === yearOf(today)

@@ -93,6 +93,13 @@ test.each([
   expect(createFormat({language, locale}).day('2027-03-01')).toBe(text);
 });
 
+test('a right-to-left amount is set apart from the text around it', () => {
+  const {money} = createFormat({language: 'en', locale: 'he-IL'});
+  expect(money(4500, {currencyCode: 'ILS'})).toMatch(
+    /^\u2068.*45\.00.*₪\u2069$/,
+  );
+});
+
 test('a signing time prints as the clock showed it where it was signed', () => {
   const {moment} = createFormat({language: 'de', locale: 'de-DE'});
   expect(moment('2027-03-01T23:30:00+13:00')).toBe('01.03.2027, 23:30');
