@@ -76,8 +76,9 @@ const readDirectory = async (read, {count, start}) => {
       };
       entries.set(name.replace(/\\/g, '/'), entry);
       sizes.entries += 1;
-      sizes.bytes += entry.size;
-      sizes.largest = Math.max(sizes.largest, entry.size, entry.packedSize);
+      const size = Math.max(entry.size, entry.packedSize);
+      sizes.bytes += size;
+      sizes.largest = Math.max(sizes.largest, size);
       at = nameEnd + short(at + 30) + short(at + 32);
     }
     ensureWithinLimits(sizes);
