@@ -1,7 +1,7 @@
 // The editor's fields. A discount or deposit is typed as a number beside a
 // choice of unit, 'pct' or 'amountMinor'. Lines are held apart from the fields.
 import {conflictsIn} from './drafts';
-import {MARKUP, moneyField, PERCENTAGE} from './numberFields';
+import {moneyField, PERCENTAGE, RATES} from './numberFields';
 import {contentSchema, draftSchema, fieldsOf} from './schemas';
 import {calculateTotals} from './totals';
 import {checkForm, readNumbers, showNumbers} from './typedForm';
@@ -21,8 +21,7 @@ const numbersOf = fields => {
   const portion = unit =>
     unit === 'pct' ? PERCENTAGE : moneyField(fields.currencyDecimals, '0');
   return {
-    taxRatePct: PERCENTAGE,
-    markupPct: MARKUP,
+    ...RATES,
     discount: portion(fields.discountUnit),
     deposit: portion(fields.depositUnit),
   };

@@ -23,6 +23,7 @@ export const QUANTITY = decimalField({
 });
 export const PERCENTAGE = rateField('100');
 export const MARKUP = rateField('1000');
+export const RATES = {taxRatePct: PERCENTAGE, markupPct: MARKUP};
 export const VALIDITY_DAYS = wholeField(1, 365);
 export const TERMS_DAYS = wholeField(0, 365);
 export const NEXT_NUMBER = wholeField(1, MAX_NEXT_NUMBER);

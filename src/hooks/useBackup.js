@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useFeedback} from '~context/feedback';
 import {useLocale} from '~context/locale';
 import {ignore} from '~domain/errors';
+import {wentThrough} from '~domain/shareOutcome';
 import {useAction} from './useAction';
 import {useJobs} from './useJobs';
 import {useProgress} from './useProgress';
@@ -30,7 +31,7 @@ export const useBackup = () => {
       jobs.makeBackup({onProgress}),
     );
     const outcome = await jobs.shareZip(file);
-    if (outcome === 'unknown' ? await confirmSaved() : outcome === 'shared') {
+    if (await wentThrough(outcome, confirmSaved)) {
       await jobs.noteBackup(file.createdAt);
       toast(t('done.backedUp'));
     }

@@ -6,12 +6,12 @@ import {useLocale} from '~context/locale';
 export const useConfirmDiscard = () => {
   const {t} = useLocale();
   const {confirm} = useFeedback();
-  return () =>
+  return (cancelLabel = t('discard.keepEditing')) =>
     confirm({
       title: t('discard.title'),
       message: t('discard.message'),
       label: t('common.discard'),
-      cancelLabel: t('discard.keepEditing'),
+      cancelLabel,
       isDestructive: true,
     });
 };

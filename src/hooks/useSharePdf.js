@@ -1,5 +1,6 @@
 import {useFeedback} from '~context/feedback';
 import {useLocale} from '~context/locale';
+import {wentThrough} from '~domain/shareOutcome';
 import {can} from '~domain/status';
 import {useJobs} from './useJobs';
 
@@ -22,8 +23,7 @@ export const useSharePdf = () => {
     const outcome = await sharePdf(document.id);
     const wentOut =
       can(document, 'issue') &&
-      (outcome === 'shared' ||
-        (outcome === 'unknown' && (await confirmSent(document))));
+      (await wentThrough(outcome, () => confirmSent(document)));
     if (wentOut) {
       await issueDocument(document.id);
       toast(t(`done.issued.${document.type}`));

@@ -16,7 +16,7 @@ import {
 } from '~components/Common';
 import {ContactFields, RateField} from '~components/Form';
 import {useLocale} from '~context/locale';
-import {MARKUP, PERCENTAGE} from '~domain/numberFields';
+import {MARKUP, PERCENTAGE, RATES} from '~domain/numberFields';
 import {splitLocale} from '~domain/region';
 import {PROFILE_FIELDS, settingsPart} from '~domain/schemas';
 import {usualTaxName} from '~domain/tax';
@@ -32,12 +32,11 @@ import {useSession} from '~hooks/useSession';
 import {row} from '~theme';
 import RateExample from './components/RateExample';
 
-const NUMBERS = {taxRatePct: PERCENTAGE, markupPct: MARKUP};
 const REGION = ['currencyCode', 'locale'];
 const SCHEMA = settingsPart([
   ...PROFILE_FIELDS,
   ...REGION,
-  ...Object.keys(NUMBERS),
+  ...Object.keys(RATES),
   'markupIncluded',
 ]);
 
@@ -73,7 +72,7 @@ const SetupScreen = ({navigation}) => {
   const [showsContact, setShowsContact] = useState(false);
   const form = useEntryForm({
     schema: SCHEMA,
-    numbers: NUMBERS,
+    numbers: RATES,
     values: {name: '', currencyCode, locale, markupIncluded: false},
   });
   const [submit, saving] = useSubmit(form);

@@ -1,28 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
-import {useFeedback} from '~context/feedback';
 import {useLocale} from '~context/locale';
 import {isBackupDue} from '~domain/backupFormat';
 import {joinFacts} from '~domain/text';
 import {useAction} from '~hooks/useAction';
 import {useJobs} from '~hooks/useJobs';
+import {useConfirmDiscard} from '~hooks/useLeaveGuard';
 
 export const UnsavedWorkReminder = ({work}) => {
   const {t, format} = useLocale();
-  const {confirm} = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const {discardWork} = useJobs();
   const [run] = useAction();
   const {documentId: id, type, clientName, keptAt} = work;
 
   const discard = async () => {
-    const isSure = await confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      label: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isSure) {
+    if (await confirmDiscard(t('common.cancel'))) {
       await discardWork(id);
     }
   };

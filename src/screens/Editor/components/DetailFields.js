@@ -5,14 +5,12 @@ import DateFields from '~components/Document/DateFields';
 import JobFields from '~components/Document/JobFields';
 import {RateField, ToggleField} from '~components/Form';
 import {useLocale} from '~context/locale';
-import {MARKUP, PERCENTAGE} from '~domain/numberFields';
+import {MARKUP, PERCENTAGE, RATES} from '~domain/numberFields';
 import {joinFacts} from '~domain/text';
 import {showNumbers} from '~domain/typedForm';
 import {fillIn, useFields, useTypedNumber} from '~hooks/useEntryForm';
 import {useSession} from '~hooks/useSession';
 import PortionField from './PortionField';
-
-const RATES = {taxRatePct: PERCENTAGE, markupPct: MARKUP};
 
 const useHasOwnRates = form => {
   const {settings} = useSession();
