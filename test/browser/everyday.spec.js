@@ -147,3 +147,42 @@ test('a backup moves everything to a new phone, and a later restore can be undon
   await page.reload();
   await phone.sees('2 of 20 quotes');
 });
+
+test('a sent quote is revised, and work left unsaved on the copy is discarded', async ({
+  phone,
+  page,
+}) => {
+  await phone.openSample();
+  await phone.row('QT-0006');
+  await phone.menu('Revise');
+  await phone.tap('Decline the original');
+  await phone.addLine({description: 'Extra', price: '1'});
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await phone.tap('Discard');
+  await phone.sees('Discard your changes?');
+  await phone.tap('Discard');
+  await expect(phone.get('button', '2 Declined')).toBeVisible();
+  await expect(phone.get('button', 'Continue')).toHaveCount(0);
+});
+
+test('a preset is deleted, and the register shows a deleted number', async ({
+  phone,
+}) => {
+  await phone.openSample();
+  await phone.row('QT-0006');
+  await phone.menu('Delete');
+  await phone.tap('Delete');
+  await phone.tab('Settings');
+  await phone.row('Presets');
+  await phone.row('Call-out');
+  await phone.tap('Delete');
+  await phone.sees('Delete Call-out?');
+  await phone.tap('Delete');
+  await phone.sees('Panel check');
+  await expect(phone.text('Call-out')).toHaveCount(0);
+  await phone.back();
+  await phone.row('Numbering');
+  await phone.row('Number register');
+  await phone.sees(/^Created .* · deleted /);
+});
